@@ -1,0 +1,79 @@
+import uuid from 'react-native-uuid';
+import {DEFAULT_MIX_SETTINGS} from '../../../constants/mix';
+import {AudioType, ProjectStatus, SplitMode} from '../../../constants/project';
+
+/**
+ * @typedef {object} ProjectFields
+ * @property {string} id
+ * @property {string} title
+ * @property {string} createdAt ISO 8601.
+ * @property {string} updatedAt ISO 8601; the last edit of the project or a track.
+ * @property {number} durationMs
+ * @property {number} sampleRate Of every track file.
+ * @property {string} sourceFile Relative to the documents directory.
+ * @property {number} sourceSizeBytes
+ * @property {'full' | 'vocals' | 'none'} splitMode
+ * @property {'music' | 'speech'} audioType
+ * @property {string} status A ProjectStatus value.
+ * @property {number} progress 0 to 100, within the current status.
+ * @property {string | null} errorCode Set while the status is `failed`.
+ * @property {string | null} uploadId
+ * @property {string | null} jobId
+ * @property {string | null} jobCreatedAt ISO 8601; the start of the job timeout.
+ * @property {number | null} estimatedRemainingMs The server's latest estimate.
+ * @property {boolean} isRetrying A request of the split failed and is backing off.
+ * @property {{bpm: ?number, key: ?object, hasBeats: boolean} | null} analysis
+ */
+
+/** @typedef {ProjectFields & import('../../../constants/mix').MixSettings} Project */
+
+/** The statuses in which the split state machine has work to do, in order. */
+export const SPLITTING_STATUSES = [
+  ProjectStatus.DRAFT,
+  ProjectStatus.UPLOADING,
+  ProjectStatus.QUEUED,
+  ProjectStatus.PROCESSING,
+  ProjectStatus.DOWNLOADING,
+];
+
+/** The statuses in which the server works and the app only polls. */
+export const POLLING_STATUSES = [
+  ProjectStatus.QUEUED,
+  ProjectStatus.PROCESSING,
+];
+
+/** @param {Project} project */
+export function isSplitting(project) {
+  return SPLITTING_STATUSES.includes(project.status);
+}
+
+/**
+ * @param {Partial<Project>} fields
+ * @returns {Project}
+ */
+export function createProject(fields) {
+  const createdAt = new Date().toISOString();
+  return {
+    id: uuid.v4(),
+    title: 'Untitled',
+    createdAt,
+    updatedAt: createdAt,
+    durationMs: 0,
+    sampleRate: 44100,
+    sourceFile: '',
+    sourceSizeBytes: 0,
+    splitMode: SplitMode.FULL,
+    audioType: AudioType.MUSIC,
+    status: ProjectStatus.DRAFT,
+    progress: 0,
+    errorCode: null,
+    uploadId: null,
+    jobId: null,
+    jobCreatedAt: null,
+    estimatedRemainingMs: null,
+    isRetrying: false,
+    analysis: null,
+    ...DEFAULT_MIX_SETTINGS,
+    ...fields,
+  };
+}
