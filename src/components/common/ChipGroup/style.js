@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {colors, spacing} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  option: {backgroundColor: colors.control, borderColor: colors.control},
+});

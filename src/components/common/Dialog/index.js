@@ -1,0 +1,54 @@
+import {ScrollView, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {colors, opacities} from '../../../constants/theme';
+import AppText from '../AppText';
+import styles from './style';
+
+const FADE_MS = 160;
+
+/**
+ * A centered modal card with a title, a message and `children` below them.
+ *
+ * @param {object} props
+ * @param {boolean} props.isOpen
+ * @param {string} props.title
+ * @param {string} [props.message]
+ * @param {boolean} [props.closesOnBackdrop] False protects typed text.
+ * @param {() => void} props.onClose
+ */
+export default function Dialog({
+  isOpen,
+  title,
+  message,
+  closesOnBackdrop = true,
+  onClose,
+  children,
+}) {
+  return (
+    <Modal
+      isVisible={isOpen}
+      avoidKeyboard
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={FADE_MS}
+      animationOutTiming={FADE_MS}
+      backdropTransitionOutTiming={FADE_MS}
+      backdropColor={colors.backdrop}
+      backdropOpacity={opacities.backdrop}
+      onBackdropPress={closesOnBackdrop ? onClose : undefined}
+      onBackButtonPress={onClose}>
+      <View style={styles.dialog} onAccessibilityEscape={onClose}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {message && <AppText color={colors.textSecondary}>{message}</AppText>}
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

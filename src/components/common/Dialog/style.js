@@ -1,0 +1,16 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, spacing} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '100%',
+    alignSelf: 'center',
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+  content: {gap: spacing.md, padding: 20},
+});

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  track: {height: 4, borderRadius: radii.pill, backgroundColor: colors.track},
+  fill: {flex: 1, borderRadius: radii.pill, backgroundColor: colors.accent},
+});

@@ -1,0 +1,20 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, sizes, spacing} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  content: {gap: spacing.sm, paddingHorizontal: sizes.gutter},
+});
