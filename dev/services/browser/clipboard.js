@@ -1,0 +1,3 @@
+export function createClipboard() {
+  return {copyText: text => navigator.clipboard.writeText(text)};
+}

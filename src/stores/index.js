@@ -1,0 +1,70 @@
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {persistStore} from 'redux-persist';
+import {createApiClient} from '../api/client';
+import {createPersistedReducer, protectUnreadableState} from './persistence';
+import rootReducer from './reducers';
+import {addAccountListeners} from './slices/account/listeners';
+import {stateSaveFailed} from './slices/device';
+import {addProjectListeners} from './slices/projects/listeners';
+import {addSettingsListeners} from './slices/settings/listeners';
+import {selectInstallId} from './slices/settings/selectors';
+
+const LISTENER_REGISTRARS = [
+  addSettingsListeners,
+  addAccountListeners,
+  addProjectListeners,
+];
+
+/**
+ * The extra argument of every thunk and listener.
+ *
+ * @typedef {import('../services').Services & {
+ *   apiClient: import('axios').AxiosInstance,
+ *   flushState: () => Promise<void>,
+ * }} ThunkExtra `flushState` resolves once the current state is saved.
+ */
+
+/**
+ * Creates the store, and resolves to it once the stored state has loaded.
+ * Background work begins when `appStarted` is dispatched.
+ *
+ * @param {import('../services').Services} services
+ */
+export async function loadStore(services) {
+  /** @type {ThunkExtra} */
+  const extra = {
+    ...services,
+    apiClient: createApiClient({
+      baseUrl: services.config.apiUrl,
+      getInstallId: () => selectInstallId(store.getState()),
+    }),
+    flushState: () => persistor.flush(),
+  };
+  const listeners = createListenerMiddleware({
+    extra,
+    onError: error => services.diagnostics.reportError(error),
+  });
+  for (const addListeners of LISTENER_REGISTRARS) {
+    addListeners(listeners.startListening);
+  }
+
+  const store = configureStore({
+    reducer: createPersistedReducer(rootReducer, {
+      storage: services.storage,
+      onSaveError: () => store.dispatch(stateSaveFailed()),
+    }),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: extra},
+        // Both checks walk the whole state on every action of a fader drag.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(protectUnreadableState, listeners.middleware),
+  });
+
+  let persistor;
+  await new Promise(resolve => {
+    persistor = persistStore(store, null, resolve);
+  });
+  return store;
+}
