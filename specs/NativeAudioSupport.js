@@ -23,7 +23,8 @@ export type DecodeOptions = {
   outputPath?: string,
   /** If absent, no peaks are written. */
   peaksPath?: string,
-  sampleRate: number,
+  /** If absent, the source's rate is kept. */
+  sampleRate?: number,
   /** Output continues in `<outputPath>.1` and so on after this much data. */
   maxSegmentBytes: number,
 };
@@ -41,7 +42,10 @@ export interface Spec extends TurboModule {
   /** Rejects if the platform finds no audio in the file. */
   probe(path: string): Promise<{durationMs: number, isDecodable: boolean}>;
 
-  /** Writes 16-bit mono or stereo WAV. More channels are mixed to stereo. */
+  /**
+   * Writes 16-bit mono or stereo WAV; more channels are mixed to stereo.
+   * Rejects with the code "decode_failed", "write_failed" or "cancelled".
+   */
   decodeToWav(
     taskId: number,
     options: DecodeOptions,

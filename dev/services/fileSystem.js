@@ -66,6 +66,10 @@ export function createFileSystemOn(storage) {
     remove: storage.remove,
     download,
 
+    // For the other stand-ins, which on a phone would open the files natively.
+    readBytes: storage.readBytes,
+    writeBytes,
+
     /** Sets the reported free space. A larger single write fails. */
     simulateFreeBytes(byteCount) {
       freeBytes = byteCount;

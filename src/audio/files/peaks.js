@@ -36,7 +36,7 @@ function getLevels(baseCount) {
 }
 
 /** Takes the maximum of each `width` peaks, from the fractional index `start`. */
-function reducePeaks(peaks, start, width, count) {
+export function reducePeaks(peaks, start, width, count) {
   const maxima = new Uint8Array(count);
   for (let group = 0; group < count; group++) {
     const groupStart = start + group * width;

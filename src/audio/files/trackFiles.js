@@ -1,8 +1,15 @@
-import {getPeaksPath, getSegmentPath, toAbsolutePath} from './paths';
+import {
+  getParentDirectory,
+  getPeaksPath,
+  getSegmentPath,
+  toAbsolutePath,
+} from './paths';
 import {writeAtomically} from './writeAtomically';
 
 /** The most sample data in one file: Android reads no offset past 2 GiB. */
 export const MAX_SEGMENT_BYTES = 2_000_000_000;
+
+const DERIVED_SUFFIXES = /(\.(\d+|peaks|tmp))+$/;
 
 /** Lists the existing segments of the WAV file at the absolute `path`. */
 export async function listSegmentPaths(fileSystem, path) {
@@ -13,17 +20,19 @@ export async function listSegmentPaths(fileSystem, path) {
   return paths;
 }
 
-export async function removeSegments(fileSystem, path) {
-  for (const segmentPath of await listSegmentPaths(fileSystem, path)) {
-    await fileSystem.remove(segmentPath);
-  }
-}
-
-/** Removes a track's segments and peaks. `filePath` is the stored path. */
+/** Removes a track's segments, peaks and temporary files, given its stored path. */
 export async function removeTrackFiles(fileSystem, filePath) {
   const path = toAbsolutePath(fileSystem, filePath);
-  await removeSegments(fileSystem, path);
-  await fileSystem.remove(getPeaksPath(path));
+  const directory = getParentDirectory(path);
+  if (!(await fileSystem.exists(directory))) {
+    return;
+  }
+  for (const name of await fileSystem.listDirectory(directory)) {
+    const entryPath = `${directory}/${name}`;
+    if (entryPath.replace(DERIVED_SUFFIXES, '') === path) {
+      await fileSystem.remove(entryPath);
+    }
+  }
 }
 
 /** Copies a track's segments and peaks. Both paths are stored paths. */

@@ -61,10 +61,14 @@ export async function readWavHeader(fileSystem, path) {
   const isExtensible = format.getUint16(0, true) === EXTENSIBLE_FORMAT_TAG;
   const formatTag = format.getUint16(isExtensible ? 24 : 0, true);
   const channelCount = format.getUint16(2, true);
-  const bytesPerFrame = format.getUint16(12, true);
+  const sampleRate = format.getUint32(4, true);
+  const bytesPerSecond = format.getUint32(8, true);
+  const blockBytes = format.getUint16(12, true);
+  const encoding = ENCODINGS[formatTag]?.[blockBytes / channelCount] ?? null;
+  const bytesPerFrame = encoding ? blockBytes : bytesPerSecond / sampleRate;
   return {
-    encoding: ENCODINGS[formatTag]?.[bytesPerFrame / channelCount] ?? null,
-    sampleRate: format.getUint32(4, true),
+    encoding,
+    sampleRate,
     channelCount,
     dataOffset: dataChunk.offset,
     frameCount: Math.floor(dataChunk.size / bytesPerFrame),

@@ -1,0 +1,3 @@
+export function createSplashScreen() {
+  return {hide: async () => {}};
+}

@@ -1,0 +1,36 @@
+import uuid from 'react-native-uuid';
+
+import {detectContainer} from './container';
+
+const EXTENSION_PATTERN = /\.([a-z0-9]{2,4})$/;
+// The one accepted format that `detectContainer` cannot identify.
+const DEFAULT_EXTENSION = 'mp3';
+
+/** Holds picked and shared files until they become projects. */
+export const getStagingDirectory = fileSystem =>
+  `${fileSystem.cacheDirectory}/imports`;
+
+/** Returns an unused path in the staging directory, which it creates. */
+export async function createStagingPath(fileSystem, extension) {
+  const directory = getStagingDirectory(fileSystem);
+  await fileSystem.makeDirectory(directory);
+  return `${directory}/${uuid.v4()}.${extension}`;
+}
+
+/**
+ * Moves a received file to the staging directory. The user's file name stays
+ * out of the path, and the extension follows the content, because iOS selects
+ * its parser by extension.
+ *
+ * @param {{path: string, name: string}} file
+ * @returns {Promise<{path: string, name: string}>}
+ */
+export async function stageFile(fileSystem, {path, name}) {
+  const extension =
+    (await detectContainer(fileSystem, path)) ??
+    name.toLowerCase().match(EXTENSION_PATTERN)?.[1] ??
+    DEFAULT_EXTENSION;
+  const stagedPath = await createStagingPath(fileSystem, extension);
+  await fileSystem.move(path, stagedPath);
+  return {path: stagedPath, name};
+}
