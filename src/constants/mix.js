@@ -6,6 +6,7 @@ export const DELAY_FEEDBACK_RANGE = {min: 0, max: 90};
 export const BPM_RANGE = {min: 40, max: 240};
 export const SPEED_RANGE = {min: 0.5, max: 1.5};
 export const PITCH_RANGE_SEMITONES = {min: -12, max: 12};
+export const MIN_LOOP_MS = 250;
 
 /** Metronome tempo of a project with neither a manual nor a detected tempo. */
 export const DEFAULT_BPM = 120;

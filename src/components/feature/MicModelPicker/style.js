@@ -1,0 +1,12 @@
+import {StyleSheet} from 'react-native';
+import {sizes, spacing} from '../../../constants/theme';
+
+export const CARD_GAP = spacing.sm;
+/** A card's padding and border. */
+export const CARD_INSET = spacing.md + 1;
+
+export default StyleSheet.create({
+  list: {flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter},
+  content: {gap: CARD_GAP, paddingHorizontal: sizes.gutter},
+  card: {paddingTop: spacing.sm, paddingBottom: 10},
+});

@@ -1,0 +1,26 @@
+import {useState} from 'react';
+
+/**
+ * Tracks the value under the finger for a readout, so that a drag re-renders
+ * only the caller and reaches the store once, on release.
+ *
+ * @param {{value: number, onPreview?: Function, onCommit: Function}} props
+ * @returns {[number, object]} The value to display and the Slider's props.
+ */
+export function useSliderDraft({onPreview, onCommit, ...sliderProps}) {
+  const [draftValue, setDraftValue] = useState(null);
+  return [
+    draftValue ?? sliderProps.value,
+    {
+      ...sliderProps,
+      onPreview(value) {
+        setDraftValue(value);
+        onPreview?.(value);
+      },
+      onCommit(value) {
+        setDraftValue(null);
+        onCommit(value);
+      },
+    },
+  ];
+}

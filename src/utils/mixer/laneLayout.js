@@ -1,0 +1,58 @@
+import {sizes} from '../../constants/theme';
+import {clamp} from '../clamp';
+
+// Widths in points, at the default text size.
+const ICON_WIDTH = 26;
+const CHARACTER_WIDTH = 8;
+const NAME_PADDING = 4;
+const READOUT_WIDTH = 34;
+const BUTTONS_WIDTH = 3 * sizes.touchTarget;
+const MIN_FADER_WIDTH = 76;
+const PREFERRED_FADER_WIDTH = 96;
+
+const MIN_WAVEFORM_HEIGHT = 28;
+const MAX_WAVEFORM_HEIGHT = 132;
+/** The control row, the padding below the waveform and the divider. */
+const LANE_CHROME_HEIGHT = sizes.touchTarget + 4;
+/** With at most this many tracks, every lane shows its pan row. */
+const MAX_ALWAYS_EXPANDED_COUNT = 2;
+
+function getColumnLayout(names, width, fontScale) {
+  const freeWidth = width - BUTTONS_WIDTH;
+  const longestName = Math.max(...names.map(name => name.length));
+  const textWidth = longestName * CHARACTER_WIDTH * fontScale;
+  const nameWidth = Math.min(
+    ICON_WIDTH + textWidth + NAME_PADDING,
+    freeWidth - Math.max(MIN_FADER_WIDTH, freeWidth * 0.44),
+  );
+  const readoutWidth = READOUT_WIDTH * fontScale;
+  const fitsReadout =
+    freeWidth - nameWidth - readoutWidth >= PREFERRED_FADER_WIDTH;
+  return {nameWidth, readoutWidth: fitsReadout ? readoutWidth : 0};
+}
+
+function getRowLayout(laneCount, height) {
+  const isAlwaysExpanded = laneCount <= MAX_ALWAYS_EXPANDED_COUNT;
+  const panRowsHeight = (isAlwaysExpanded ? laneCount : 1) * sizes.touchTarget;
+  const laneHeight = Math.floor((height - panRowsHeight) / laneCount);
+  const waveformHeight = clamp(
+    laneHeight - LANE_CHROME_HEIGHT,
+    MIN_WAVEFORM_HEIGHT,
+    MAX_WAVEFORM_HEIGHT,
+  );
+  return {isAlwaysExpanded, waveformHeight};
+}
+
+/**
+ * Sizes the lanes so that faders line up and waveforms fill the free height.
+ * A `readoutWidth` of 0 moves the volume readout below the track name.
+ *
+ * @param {{names: string[], width: number, height: number, fontScale: number}} options
+ * @returns {{nameWidth: number, readoutWidth: number, waveformHeight: number, isAlwaysExpanded: boolean}}
+ */
+export function getLaneLayout({names, width, height, fontScale}) {
+  return {
+    ...getColumnLayout(names, width, fontScale),
+    ...getRowLayout(names.length, height),
+  };
+}
