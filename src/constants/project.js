@@ -1,27 +1,25 @@
-export const MAX_TITLE_LENGTH = 80;
+export const ProjectStatus = {
+  Draft: 'draft',
+  Uploading: 'uploading',
+  Queued: 'queued',
+  Processing: 'processing',
+  Downloading: 'downloading',
+  Ready: 'ready',
+  Failed: 'failed',
+  Cancelled: 'cancelled',
+};
 
-export const ProjectStatus = Object.freeze({
-  DRAFT: 'draft',
-  UPLOADING: 'uploading',
-  QUEUED: 'queued',
-  PROCESSING: 'processing',
-  DOWNLOADING: 'downloading',
-  READY: 'ready',
-  FAILED: 'failed',
-  CANCELLED: 'cancelled',
-});
+export const SplitMode = {
+  Full: 'full',
+  Vocals: 'vocals',
+  None: 'none',
+};
 
-export const SplitMode = Object.freeze({
-  FULL: 'full',
-  VOCALS: 'vocals',
-  NONE: 'none',
-});
-
-export const AudioType = Object.freeze({MUSIC: 'music', SPEECH: 'speech'});
+export const AudioType = {Music: 'music', Speech: 'speech'};
 
 /** The stems that each split mode produces, in lane order. */
-export const STEM_TYPES_BY_SPLIT_MODE = Object.freeze({
-  [SplitMode.FULL]: ['vocals', 'drums', 'bass', 'guitar', 'other'],
-  [SplitMode.VOCALS]: ['vocals', 'instrumental'],
-  [SplitMode.NONE]: [],
-});
+export const STEM_TYPES_BY_SPLIT_MODE = {
+  [SplitMode.Full]: ['vocals', 'drums', 'bass', 'guitar', 'other'],
+  [SplitMode.Vocals]: ['vocals', 'instrumental'],
+  [SplitMode.None]: [],
+};

@@ -1,6 +1,6 @@
-import uuid from 'react-native-uuid';
 import {DEFAULT_MIX_SETTINGS} from '../../../constants/mix';
 import {AudioType, ProjectStatus, SplitMode} from '../../../constants/project';
+import {createId} from '../../../utils/ids';
 
 /**
  * @typedef {object} ProjectFields
@@ -20,6 +20,8 @@ import {AudioType, ProjectStatus, SplitMode} from '../../../constants/project';
  * @property {string | null} uploadId
  * @property {string | null} jobId
  * @property {string | null} jobCreatedAt ISO 8601; the start of the job timeout.
+ * @property {Record<string, string>} stemTrackIds By stem type. Assigned with the
+ *   job, so that an interrupted download finds the stems it has stored.
  * @property {number | null} estimatedRemainingMs The server's latest estimate.
  * @property {boolean} isRetrying A request of the split failed and is backing off.
  * @property {{bpm: ?number, key: ?object, hasBeats: boolean} | null} analysis
@@ -29,17 +31,17 @@ import {AudioType, ProjectStatus, SplitMode} from '../../../constants/project';
 
 /** The statuses in which the split state machine has work to do, in order. */
 export const SPLITTING_STATUSES = [
-  ProjectStatus.DRAFT,
-  ProjectStatus.UPLOADING,
-  ProjectStatus.QUEUED,
-  ProjectStatus.PROCESSING,
-  ProjectStatus.DOWNLOADING,
+  ProjectStatus.Draft,
+  ProjectStatus.Uploading,
+  ProjectStatus.Queued,
+  ProjectStatus.Processing,
+  ProjectStatus.Downloading,
 ];
 
 /** The statuses in which the server works and the app only polls. */
 export const POLLING_STATUSES = [
-  ProjectStatus.QUEUED,
-  ProjectStatus.PROCESSING,
+  ProjectStatus.Queued,
+  ProjectStatus.Processing,
 ];
 
 /** @param {Project} project */
@@ -54,7 +56,7 @@ export function isSplitting(project) {
 export function createProject(fields) {
   const createdAt = new Date().toISOString();
   return {
-    id: uuid.v4(),
+    id: createId(),
     title: 'Untitled',
     createdAt,
     updatedAt: createdAt,
@@ -62,14 +64,15 @@ export function createProject(fields) {
     sampleRate: 44100,
     sourceFile: '',
     sourceSizeBytes: 0,
-    splitMode: SplitMode.FULL,
-    audioType: AudioType.MUSIC,
-    status: ProjectStatus.DRAFT,
+    splitMode: SplitMode.Full,
+    audioType: AudioType.Music,
+    status: ProjectStatus.Draft,
     progress: 0,
     errorCode: null,
     uploadId: null,
     jobId: null,
     jobCreatedAt: null,
+    stemTrackIds: {},
     estimatedRemainingMs: null,
     isRetrying: false,
     analysis: null,

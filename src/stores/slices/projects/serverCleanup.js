@@ -20,7 +20,7 @@ export function releaseServerResources(state, project) {
 
   // The job may have finished since the last poll. Cancelling it then refunds
   // the free split, which deleting does not.
-  if (jobId && status !== ProjectStatus.READY) {
+  if (jobId && status !== ProjectStatus.Ready) {
     enqueue('cancelJob', jobId);
   }
   if (jobId) {

@@ -2,7 +2,7 @@ import {ProjectStatus} from '../../../constants/project';
 import {POLLING_STATUSES, SPLITTING_STATUSES} from './project';
 import {releaseServerResources} from './serverCleanup';
 
-const {DRAFT, UPLOADING, QUEUED, DOWNLOADING, READY, FAILED, CANCELLED} =
+const {Draft, Uploading, Queued, Downloading, Ready, Failed, Cancelled} =
   ProjectStatus;
 
 /**
@@ -20,7 +20,7 @@ function createTransition(sourceStatuses, updateProject) {
 
 function enterStatus(project, status) {
   project.status = status;
-  project.progress = status === READY ? 100 : 0;
+  project.progress = status === Ready ? 100 : 0;
   project.errorCode = null;
   project.estimatedRemainingMs = null;
   project.isRetrying = false;
@@ -34,22 +34,23 @@ function enterStatus(project, status) {
  *   failed | cancelled -> draft, or downloading when the job was kept
  */
 export const splitTransitions = {
-  uploadStarted: createTransition([DRAFT, UPLOADING], (project, {uploadId}) => {
-    enterStatus(project, UPLOADING);
+  uploadStarted: createTransition([Draft, Uploading], (project, {uploadId}) => {
+    enterStatus(project, Uploading);
     project.uploadId = uploadId;
   }),
 
   transferProgressed: createTransition(
-    [UPLOADING, DOWNLOADING],
+    [Uploading, Downloading],
     (project, {fraction}) => {
       project.progress = Math.floor(fraction * 100);
     },
   ),
 
-  jobCreated: createTransition([UPLOADING], (project, payload) => {
-    enterStatus(project, QUEUED);
+  jobCreated: createTransition([Uploading], (project, payload) => {
+    enterStatus(project, Queued);
     project.jobId = payload.jobId;
     project.jobCreatedAt = payload.createdAt;
+    project.stemTrackIds = payload.stemTrackIds;
     project.durationMs = payload.durationMs;
   }),
 
@@ -60,7 +61,7 @@ export const splitTransitions = {
   }),
 
   jobFinished: createTransition(POLLING_STATUSES, project => {
-    enterStatus(project, DOWNLOADING);
+    enterStatus(project, Downloading);
   }),
 
   retryingChanged: createTransition(
@@ -70,8 +71,8 @@ export const splitTransitions = {
     },
   ),
 
-  splitCompleted: createTransition([DOWNLOADING], (project, payload) => {
-    enterStatus(project, READY);
+  splitCompleted: createTransition([Downloading], (project, payload) => {
+    enterStatus(project, Ready);
     project.durationMs = payload.durationMs;
     project.analysis = payload.analysis;
   }),
@@ -80,7 +81,7 @@ export const splitTransitions = {
   splitFailed: createTransition(
     SPLITTING_STATUSES,
     (project, {errorCode, reusable}, state) => {
-      enterStatus(project, FAILED);
+      enterStatus(project, Failed);
       project.errorCode = errorCode;
       if (reusable === 'nothing') {
         releaseServerResources(state, project);
@@ -91,11 +92,11 @@ export const splitTransitions = {
   ),
 
   splitCancelled: createTransition(SPLITTING_STATUSES, (project, _, state) => {
-    enterStatus(project, CANCELLED);
+    enterStatus(project, Cancelled);
     releaseServerResources(state, project);
   }),
 
-  splitRetried: createTransition([FAILED, CANCELLED], project => {
-    enterStatus(project, project.jobId ? DOWNLOADING : DRAFT);
+  splitRetried: createTransition([Failed, Cancelled], project => {
+    enterStatus(project, project.jobId ? Downloading : Draft);
   }),
 };
