@@ -1,0 +1,132 @@
+import {
+  getTrackFilePath,
+  openPcmReader,
+  toAbsolutePath,
+  writeBeatTimes,
+} from '../../audio/files';
+import {importTrack} from '../../audio/import';
+import {STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
+import {splitCompleted, transferProgressed} from '../slices/projects';
+import {createTrack, tracksAdded} from '../slices/tracks';
+import {downloadStem} from './downloadStem';
+import {fetchJob} from './pollJob';
+import {getRequiredBytes} from './space';
+import {SplitError} from './SplitError';
+
+// The part of a stem's progress that its download takes; decoding takes the rest.
+const DOWNLOAD_SHARE = 0.8;
+
+const getStemFilePath = (project, stemType) =>
+  getTrackFilePath(project.id, project.stemTrackIds[stemType]);
+
+async function listMissingStems(fileSystem, project, stems) {
+  const isStored = await Promise.all(
+    stems.map(({type}) =>
+      fileSystem.exists(
+        toAbsolutePath(fileSystem, getStemFilePath(project, type)),
+      ),
+    ),
+  );
+  return stems.filter((_, index) => !isStored[index]);
+}
+
+async function storeStem(context, {stem, filePath, sampleRate, onProgress}) {
+  const {services, signal} = context;
+  const flacPath = toAbsolutePath(services.fileSystem, `${filePath}.flac`);
+  try {
+    await downloadStem(context, {
+      stem,
+      path: flacPath,
+      onProgress: fraction => onProgress(fraction * DOWNLOAD_SHARE),
+    });
+    await importTrack(services, {
+      sourcePath: flacPath,
+      filePath,
+      sampleRate,
+      onProgress: fraction =>
+        onProgress(DOWNLOAD_SHARE + fraction * (1 - DOWNLOAD_SHARE)),
+      signal,
+    });
+  } finally {
+    await services.fileSystem.remove(flacPath);
+  }
+}
+
+async function storeMissingStems(context, project, stems) {
+  const {fileSystem} = context.services;
+  const missingStems = await listMissingStems(fileSystem, project, stems);
+  let storedStemCount = stems.length - missingStems.length;
+
+  function reportProgress(stemFraction) {
+    const fraction = (storedStemCount + stemFraction) / stems.length;
+    context.dispatch(transferProgressed({projectId: project.id, fraction}));
+  }
+
+  for (const stem of missingStems) {
+    const requiredBytes = getRequiredBytes(project, storedStemCount);
+    if ((await fileSystem.getFreeBytes()) < requiredBytes) {
+      throw new SplitError('insufficient_space', {reusable: 'job'});
+    }
+    reportProgress(0);
+    await storeStem(context, {
+      stem,
+      filePath: getStemFilePath(project, stem.type),
+      sampleRate: project.sampleRate,
+      onProgress: reportProgress,
+    });
+    storedStemCount += 1;
+  }
+}
+
+function readStemTracks(fileSystem, project) {
+  const stemTypes = STEM_TYPES_BY_SPLIT_MODE[project.splitMode];
+  return Promise.all(
+    stemTypes.map(async (stemType, order) => {
+      const filePath = getStemFilePath(project, stemType);
+      const {channelCount, frameCount} = await openPcmReader(
+        fileSystem,
+        filePath,
+      );
+      return createTrack({
+        id: project.stemTrackIds[stemType],
+        projectId: project.id,
+        kind: 'stem',
+        stemType,
+        order,
+        filePath,
+        channelCount,
+        frameCount,
+        durationMs: Math.round((frameCount / project.sampleRate) * 1000),
+      });
+    }),
+  );
+}
+
+/** Writes the beat times to a file and returns what the project record keeps. */
+async function storeAnalysis(fileSystem, projectId, {bpm, key, beatTimesMs}) {
+  const hasBeats = beatTimesMs !== null;
+  if (hasBeats) {
+    await writeBeatTimes(fileSystem, projectId, beatTimesMs);
+  }
+  return {bpm, key, hasBeats};
+}
+
+/**
+ * Turns a finished job into tracks. Stems that an interrupted run has stored
+ * are not downloaded again.
+ *
+ * @param {import('./runSplit').SplitContext} context
+ */
+export async function storeStems(context, project) {
+  const {fileSystem} = context.services;
+  const projectId = project.id;
+  const job = await fetchJob(context, project);
+  await storeMissingStems(context, project, job.stems);
+
+  const tracks = await readStemTracks(fileSystem, project);
+  const analysis =
+    job.analysis && (await storeAnalysis(fileSystem, projectId, job.analysis));
+  const [{durationMs}] = tracks;
+  context.dispatch(tracksAdded(tracks));
+  context.dispatch(splitCompleted({projectId, durationMs, analysis}));
+}
