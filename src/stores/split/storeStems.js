@@ -6,11 +6,11 @@ import {
 } from '../../audio/files';
 import {importTrack} from '../../audio/import';
 import {STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
+import {getRequiredBytes} from '../../utils/projects/requiredSpace';
 import {splitCompleted, transferProgressed} from '../slices/projects';
 import {createTrack, tracksAdded} from '../slices/tracks';
 import {downloadStem} from './downloadStem';
 import {fetchJob} from './pollJob';
-import {getRequiredBytes} from './space';
 import {SplitError} from './SplitError';
 
 // The part of a stem's progress that its download takes; decoding takes the rest.

@@ -9,6 +9,7 @@ import {toAbsolutePath} from '../../audio/files';
 import {readBytes} from '../../audio/files/bytes';
 import {STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
 import {createId} from '../../utils/ids';
+import {getRequiredBytes} from '../../utils/projects/requiredSpace';
 import {syncAccount} from '../slices/account/thunks';
 import {
   jobCreated,
@@ -16,7 +17,6 @@ import {
   uploadStarted,
 } from '../slices/projects';
 import {sendCleanupRequests} from './serverCleanup';
-import {getRequiredBytes} from './space';
 import {SplitError} from './SplitError';
 
 // Hides the round trip between parts, at the cost of this many parts in memory.

@@ -1,3 +1,4 @@
+import {getEstimatedProcessingMs} from '../../../api/estimate';
 import {
   copyTrackFiles,
   getProjectDirectory,
@@ -9,7 +10,10 @@ import {
 import {importTrack} from '../../../audio/import';
 import {ProjectStatus, SplitMode} from '../../../constants/project';
 import {createId} from '../../../utils/ids';
-import {createCopyTitle, getFileExtension} from '../../../utils/titles';
+import {
+  createCopyTitle,
+  getFileExtension,
+} from '../../../utils/projects/titles';
 import {selectSampleRate} from '../settings/selectors';
 import {createTrack, tracksAdded} from '../tracks';
 import {selectProjectTracks} from '../tracks/selectors';
@@ -167,3 +171,9 @@ export const deleteProject =
       diagnostics.reportError(error);
     }
   };
+
+/** @param {{durationMs: number, signal: AbortSignal}} options */
+export const fetchEstimatedProcessingMs =
+  options =>
+  (dispatch, getState, {apiClient}) =>
+    getEstimatedProcessingMs(apiClient, options);

@@ -1,4 +1,4 @@
-import {MAX_NAME_LENGTH} from './names';
+import {MAX_NAME_LENGTH} from '../names';
 
 const COPY_SUFFIX = ' copy';
 // An extension starts with a letter or is "3gp", so "Take 1.2" has none.

@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
+import Screen from '../../components/common/Screen';
+import ScreenBody from '../../components/common/ScreenBody';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import ImportFooter from '../../components/feature/import/ImportFooter';
+import SelectedFile from '../../components/feature/import/SelectedFile';
+import SourceButtons from '../../components/feature/import/SourceButtons';
+import SplitModePicker from '../../components/feature/import/SplitModePicker';
+import {AudioType, SplitMode} from '../../constants/project';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useImportSelection} from '../../hooks/useImportSelection';
+import {useProjectImport} from '../../hooks/useProjectImport';
+import {useQuotaGate} from '../../hooks/useQuotaGate';
+import {Routes} from '../../navigator/config/routeName';
+
+export default function ImportScreen({navigation, route}) {
+  const {status, selection, audio, pickFile, setTitle} = useImportSelection(
+    route.params ?? {},
+  );
+  const [splitMode, setSplitMode] = useState(SplitMode.Full);
+  const [audioType, setAudioType] = useState(AudioType.Music);
+  const {startImport, percent} = useProjectImport();
+  const runWithinQuota = useQuotaGate();
+  // A picked or shared file is a copy; a new recording exists nowhere else.
+  const {runAfterDiscard, dialogProps} = useDiscardGuard(
+    selection?.source === 'recording',
+  );
+  const isImporting = percent !== null;
+
+  function openRecorder() {
+    runWithinQuota('recording', () => navigation.navigate(Routes.Record, {}));
+  }
+
+  function importSelection() {
+    startImport({
+      sourcePath: selection.path,
+      title: selection.title,
+      durationMs: audio.durationMs,
+      sourceSizeBytes: audio.sizeBytes,
+      splitMode,
+      audioType: splitMode === SplitMode.Vocals ? audioType : AudioType.Music,
+    });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Import" exit="close" />
+      <ScreenBody
+        footer={
+          <ImportFooter
+            audio={audio}
+            splitMode={splitMode}
+            percent={percent}
+            onImport={importSelection}
+          />
+        }>
+        <SourceButtons
+          disabled={isImporting || status === 'reading'}
+          onPickFile={() => runAfterDiscard(pickFile)}
+          onRecord={() => runAfterDiscard(openRecorder)}
+        />
+        <SelectedFile
+          status={status}
+          selection={selection}
+          audio={audio}
+          onRename={setTitle}
+        />
+        <SplitModePicker
+          splitMode={splitMode}
+          audioType={audioType}
+          disabled={isImporting}
+          onSplitModeChange={setSplitMode}
+          onAudioTypeChange={setAudioType}
+        />
+      </ScreenBody>
+      <ConfirmDialog
+        title="Discard this recording?"
+        message="It isn't saved in a project yet."
+        cancelLabel="Keep"
+        confirmLabel="Discard"
+        isDestructive
+        {...dialogProps}
+      />
+    </Screen>
+  );
+}
