@@ -11,11 +11,11 @@ import {useState} from 'react';
  */
 export function useDiscardGuard(hasUnsavedWork) {
   const navigation = useNavigation();
-  const [pending, setPending] = useState(null);
+  const [pendingAction, setPendingAction] = useState(null);
 
   function runAfterDiscard(action) {
     if (hasUnsavedWork) {
-      setPending({action, isConfirmed: false});
+      setPendingAction(() => action);
     } else {
       action();
     }
@@ -30,14 +30,17 @@ export function useDiscardGuard(hasUnsavedWork) {
     }
   });
 
+  function confirmDiscard() {
+    setPendingAction(null);
+    pendingAction?.();
+  }
+
   return {
     runAfterDiscard,
     dialogProps: {
-      isOpen: pending?.isConfirmed === false,
-      onConfirm: () => setPending({...pending, isConfirmed: true}),
-      onClose: () => setPending(null),
-      // iOS cannot present the file picker while a modal is being dismissed.
-      onHidden: () => pending?.isConfirmed && pending.action(),
+      isOpen: pendingAction !== null,
+      onConfirm: confirmDiscard,
+      onClose: () => setPendingAction(null),
     },
   };
 }

@@ -86,6 +86,7 @@ export function useImportSelection({file, source}) {
     /** Set while `status` is 'ready'. */
     audio: isPicking ? undefined : inspection.value,
     pickFile,
+    clearSelection: () => setSelection(null),
     setTitle: title => setSelection(current => ({...current, title})),
   };
 }

@@ -15,18 +15,21 @@ import {useQuotaGate} from '../../hooks/useQuotaGate';
 import {Routes} from '../../navigator/config/routeName';
 
 export default function ImportScreen({navigation, route}) {
-  const {status, selection, audio, pickFile, setTitle} = useImportSelection(
-    route.params ?? {},
-  );
+  const {status, selection, audio, pickFile, clearSelection, setTitle} =
+    useImportSelection(route.params ?? {});
   const [splitMode, setSplitMode] = useState(SplitMode.Full);
   const [audioType, setAudioType] = useState(AudioType.Music);
   const {startImport, percent} = useProjectImport();
   const runWithinQuota = useQuotaGate();
   // A picked or shared file is a copy; a new recording exists nowhere else.
-  const {runAfterDiscard, dialogProps} = useDiscardGuard(
-    selection?.source === 'recording',
-  );
+  const hasRecording = selection?.source === 'recording';
+  const {runAfterDiscard, dialogProps} = useDiscardGuard(hasRecording);
   const isImporting = percent !== null;
+
+  function openFilePicker() {
+    // iOS cannot present the picker while the confirmation is still closing.
+    runAfterDiscard(hasRecording ? clearSelection : pickFile);
+  }
 
   function openRecorder() {
     runWithinQuota('recording', () => navigation.navigate(Routes.Record, {}));
@@ -57,7 +60,7 @@ export default function ImportScreen({navigation, route}) {
         }>
         <SourceButtons
           disabled={isImporting || status === 'reading'}
-          onPickFile={() => runAfterDiscard(pickFile)}
+          onPickFile={openFilePicker}
           onRecord={() => runAfterDiscard(openRecorder)}
         />
         <SelectedFile
