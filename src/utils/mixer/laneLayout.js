@@ -5,9 +5,10 @@ import {clamp} from '../clamp';
 const ICON_WIDTH = 26;
 const CHARACTER_WIDTH = 8;
 const NAME_PADDING = 4;
-const READOUT_WIDTH = 34;
+const READOUT_WIDTH = 38;
 const BUTTONS_WIDTH = 3 * sizes.touchTarget;
 const MIN_FADER_WIDTH = 76;
+const MIN_FADER_RATIO = 0.44;
 const PREFERRED_FADER_WIDTH = 96;
 
 const MIN_WAVEFORM_HEIGHT = 28;
@@ -17,13 +18,12 @@ const LANE_CHROME_HEIGHT = sizes.touchTarget + 4;
 /** With at most this many tracks, every lane shows its pan row. */
 const MAX_ALWAYS_EXPANDED_COUNT = 2;
 
-function getColumnLayout(names, width, fontScale) {
+function getColumnLayout(maxNameLength, width, fontScale) {
   const freeWidth = width - BUTTONS_WIDTH;
-  const longestName = Math.max(...names.map(name => name.length));
-  const textWidth = longestName * CHARACTER_WIDTH * fontScale;
+  const textWidth = maxNameLength * CHARACTER_WIDTH * fontScale;
   const nameWidth = Math.min(
     ICON_WIDTH + textWidth + NAME_PADDING,
-    freeWidth - Math.max(MIN_FADER_WIDTH, freeWidth * 0.44),
+    freeWidth - Math.max(MIN_FADER_WIDTH, freeWidth * MIN_FADER_RATIO),
   );
   const readoutWidth = READOUT_WIDTH * fontScale;
   const fitsReadout =
@@ -47,12 +47,18 @@ function getRowLayout(laneCount, height) {
  * Sizes the lanes so that faders line up and waveforms fill the free height.
  * A `readoutWidth` of 0 moves the volume readout below the track name.
  *
- * @param {{names: string[], width: number, height: number, fontScale: number}} options
+ * @param {{laneCount: number, maxNameLength: number, width: number, height: number, fontScale: number}} options
  * @returns {{nameWidth: number, readoutWidth: number, waveformHeight: number, isAlwaysExpanded: boolean}}
  */
-export function getLaneLayout({names, width, height, fontScale}) {
+export function getLaneLayout({
+  laneCount,
+  maxNameLength,
+  width,
+  height,
+  fontScale,
+}) {
   return {
-    ...getColumnLayout(names, width, fontScale),
-    ...getRowLayout(names.length, height),
+    ...getColumnLayout(maxNameLength, width, fontScale),
+    ...getRowLayout(laneCount, height),
   };
 }

@@ -8,8 +8,11 @@ import {clamp} from '../clamp';
 /** At this span a waveform bar covers about two of the stored 10 ms peaks. */
 export const MIN_VIEWPORT_SPAN_MS = 2000;
 
-/** Where a revealed position lands, as a fraction of the viewport. */
-const REVEAL_RATIO = 0.05;
+/** Where a followed playhead lands, as a fraction of the viewport. */
+const FOLLOW_RATIO = 0.05;
+
+/** A larger change of position between two frames is a seek, not playback. */
+const MIN_JUMP_MS = 1000;
 
 export function getSpanMs(range) {
   'worklet';
@@ -52,7 +55,7 @@ export function scrollViewport(viewport, deltaMs, durationMs) {
 export function zoomViewport(viewport, factor, anchorMs, durationMs) {
   'worklet';
   const spanMs = Math.max(
-    Math.round(getSpanMs(viewport) / factor),
+    Math.ceil(getSpanMs(viewport) / factor),
     MIN_VIEWPORT_SPAN_MS,
   );
   const anchorRatio = convertTimeToX(anchorMs, viewport, 1);
@@ -60,12 +63,17 @@ export function zoomViewport(viewport, factor, anchorMs, durationMs) {
   return scrollViewport({startMs: 0, endMs: spanMs}, startMs, durationMs);
 }
 
-/** Scrolls to `timeMs`, unless it is already visible. */
-export function revealTime(viewport, timeMs, durationMs) {
+/**
+ * Scrolls to the playhead when it leaves the viewport or jumps. A viewport that
+ * the user scrolled away from the playhead stays where it is during playback.
+ */
+export function followPlayhead(viewport, previousMs, timeMs, durationMs) {
   'worklet';
-  if (containsTime(viewport, timeMs)) {
+  const hasJumped = Math.abs(timeMs - previousMs) > MIN_JUMP_MS;
+  const shouldFollow = hasJumped || containsTime(viewport, previousMs);
+  if (!shouldFollow || containsTime(viewport, timeMs)) {
     return viewport;
   }
-  const startMs = timeMs - REVEAL_RATIO * getSpanMs(viewport);
+  const startMs = timeMs - FOLLOW_RATIO * getSpanMs(viewport);
   return scrollViewport(viewport, startMs - viewport.startMs, durationMs);
 }

@@ -1,0 +1,12 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../constants/theme';
+
+// An icon button is mostly padding, which its neighbors may overlap.
+export default StyleSheet.create({
+  history: {
+    flexDirection: 'row',
+    marginLeft: -spacing.md,
+    marginRight: -spacing.xs,
+  },
+  narrowExport: {marginRight: -spacing.sm},
+});

@@ -1,0 +1,36 @@
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import AppText from '../../../common/AppText';
+import {colors} from '../../../../constants/theme';
+import {formatDuration} from '../../../../utils/format';
+import {convertTimeToX} from '../../../../utils/mixer/viewport';
+import styles from './style';
+
+/** A time centered over its tick. It is not on the canvas, which would stretch it. */
+export default function RulerLabel({timeline, timeMs}) {
+  const {viewport, width} = timeline;
+  const placement = useAnimatedStyle(() => {
+    const x = convertTimeToX(timeMs, viewport.get(), width);
+    return {
+      opacity: x >= 0 && x <= width ? 1 : 0,
+      transform: [{translateX: x}],
+    };
+  });
+  return (
+    <Animated.View
+      style={[
+        styles.label,
+        timeMs === 0 && styles.firstLabel,
+        timeline.durationMs - timeMs < timeline.spanMs * 0.03 &&
+          styles.lastLabel,
+        placement,
+      ]}>
+      <AppText
+        variant="small"
+        color={colors.textSecondary}
+        isTabular
+        maxFontSizeMultiplier={1.15}>
+        {formatDuration(timeMs)}
+      </AppText>
+    </Animated.View>
+  );
+}
