@@ -96,7 +96,7 @@ paths:
         - name: durationMs
           in: query
           required: true
-          schema: {type: integer, minimum: 0, maximum: 2147483647}
+          schema: {type: integer, minimum: 0, maximum: 604800000}
       responses:
         '200':
           description: An estimate from recent throughput and the queue.
@@ -149,7 +149,7 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     delete:
       operationId: deleteUpload
-      summary: Remove the upload and cancel its unfinished jobs
+      summary: Remove the upload, and cancel and remove every job made from it
       responses:
         '204': {description: The upload is removed.}
         default: {$ref: '#/components/responses/Error'}
@@ -188,6 +188,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/uploadId'
       requestBody:
+        required: false
         content:
           application/json:
             schema:
@@ -230,6 +231,9 @@ paths:
           content: *errorContent
         '409':
           description: '`upload_incomplete`: the upload was not completed.'
+          content: *errorContent
+        '507':
+          description: '`storage_full`: the server has no space to process the file.'
           content: *errorContent
         default: {$ref: '#/components/responses/Error'}
 

@@ -1,0 +1,3 @@
+/** The production worker, with the development defaults. */
+import './environment.js';
+import '../src/worker.js';

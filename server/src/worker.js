@@ -1,0 +1,23 @@
+import {readConfig} from './config.js';
+import {openContext} from './context.js';
+import {waitForShutdownSignal} from './lifecycle.js';
+import {assembleStems} from './separation/assembly.js';
+import {readSeparatorConfig} from './separation/config.js';
+import {createSeparator} from './separation/separator.js';
+import {startSweeper} from './sweeper.js';
+import {startConsumer} from './tasks/consumer.js';
+
+const context = await openContext(readConfig(process.env));
+const separator = await createSeparator(readSeparatorConfig(process.env));
+const shutdownSignal = waitForShutdownSignal();
+const consumer = startConsumer(context, {
+  concurrency: separator.rangeConcurrency,
+  separateRange: separator.separateRange,
+  assembleStems,
+});
+const sweeper = startSweeper(context);
+context.logger.info('Worker is ready');
+
+context.logger.info({signal: await shutdownSignal}, 'Worker is stopping');
+await Promise.all([consumer.stop(), sweeper.stop()]);
+await Promise.all([separator.close(), context.close()]);
