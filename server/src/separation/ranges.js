@@ -1,5 +1,7 @@
+import {FLOAT_FRAME_BYTES} from '../audio/pcm.js';
 import {UnreadableAudioError} from '../audio/probe.js';
 import {countSegments, locateSegment, MODEL_SAMPLE_RATE} from './segments.js';
+import {STEM_TYPES_BY_MODE} from './stemTypes.js';
 
 /** 57 s: little to repeat after a crash, and small enough to hold in memory. */
 export const SEGMENTS_PER_RANGE = 8;
@@ -13,9 +15,12 @@ const MAX_SEGMENTS_PER_RANGE = 2 * SEGMENTS_PER_RANGE;
  * @property {number} count
  */
 
+const countFrames = durationMs =>
+  Math.ceil((durationMs * MODEL_SAMPLE_RATE) / 1000);
+
 /** @returns {Range[]} The units in which a recording is queued. */
 export function planRanges(durationMs) {
-  const segmentCount = countSegments((durationMs * MODEL_SAMPLE_RATE) / 1000);
+  const segmentCount = countSegments(countFrames(durationMs));
   const count = Math.ceil(segmentCount / SEGMENTS_PER_RANGE);
   return Array.from({length: count}, (_, index) => ({index, count}));
 }
@@ -42,4 +47,10 @@ export function planRangeSegments({index, count}, totalFrameCount) {
   return Array.from({length: endIndex - firstIndex}, (_, offset) =>
     locateSegment(firstIndex + offset, totalFrameCount),
   );
+}
+
+/** Returns the disk space that a job's mixture and range directories need. */
+export function estimateScratchBytes(durationMs) {
+  const signalCount = 1 + STEM_TYPES_BY_MODE.full.estimated.length;
+  return signalCount * countFrames(durationMs) * FLOAT_FRAME_BYTES;
 }

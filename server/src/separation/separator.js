@@ -1,6 +1,7 @@
 import {setMaxListeners} from 'node:events';
 import {join} from 'node:path';
 import {prepareMixture} from './mixture.js';
+import {prepareModel} from './model/cache.js';
 import {loadManifest} from './model/manifest.js';
 import {planParallelism} from './parallelism.js';
 import {createPool} from './pool.js';
@@ -83,9 +84,10 @@ async function separateRange(pool, model, request) {
  */
 export async function createSeparator(config) {
   const manifest = await loadManifest(config.manifestPath);
-  const {processCount, threadCount} = planParallelism(config);
+  const {path, isOptimized} = await prepareModel(manifest, config);
+  const {processCount, threadCount} = planParallelism({...config, isOptimized});
   const sessionOptions = {
-    path: manifest.path,
+    path,
     threadCount,
     executionProvider: config.executionProvider,
   };
