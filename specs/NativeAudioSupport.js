@@ -11,6 +11,7 @@ export type PcmLayout = {
   encoding: string,
   sampleRate: number,
   channelCount: number,
+  bytesPerFrame: number,
   dataOffset: number,
   frameCount: number,
 };
@@ -27,6 +28,8 @@ export type DecodeOptions = {
   sampleRate?: number,
   /** Output continues in `<outputPath>.1` and so on after this much data. */
   maxSegmentBytes: number,
+  /** Keeps the output out of iOS backups. On Android all backup is off. */
+  isExcludedFromBackup?: boolean,
 };
 
 export type AudioRoute = {

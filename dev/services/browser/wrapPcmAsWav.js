@@ -25,7 +25,7 @@ export async function wrapPcmAsWav(path, pcmLayout) {
   const {encoding, sampleRate, channelCount, dataOffset, frameCount} =
     pcmLayout;
   const [, type, bitDepth = 8] = encoding.match(/^([a-z]+)(\d+)?/);
-  const length = (frameCount * channelCount * bitDepth) / 8;
+  const length = frameCount * pcmLayout.bytesPerFrame;
   const bytes = await readBytes(path, dataOffset, length);
   const samples = toWavSamples(bytes, encoding, bitDepth / 8);
   const bytesPerFrame = samples.byteLength / frameCount;

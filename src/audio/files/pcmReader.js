@@ -1,7 +1,7 @@
 /* global atob, btoa */
 import {toAbsolutePath} from './paths';
 import {listSegmentPaths} from './trackFiles';
-import {BYTES_PER_SAMPLE, readWavHeader} from './wav';
+import {readWavHeader} from './wav';
 
 async function readSegments(fileSystem, firstPath) {
   const segments = [];
@@ -47,8 +47,7 @@ export async function openPcmReader(fileSystem, filePath) {
   if (segments.length === 0) {
     throw new Error(`Track file ${filePath} does not exist`);
   }
-  const [{sampleRate, channelCount}] = segments;
-  const bytesPerFrame = channelCount * BYTES_PER_SAMPLE;
+  const [{sampleRate, channelCount, bytesPerFrame}] = segments;
 
   async function readFrames(startFrame, frameCount) {
     const parts = [];

@@ -37,6 +37,7 @@ const RIFF_CHUNKS = {
  *   or "f32be". Null if the audio is compressed.
  * @property {number} sampleRate
  * @property {number} channelCount
+ * @property {number} bytesPerFrame Meaningful only if `encoding` is set.
  * @property {number} dataOffset In bytes.
  * @property {number} frameCount
  */
@@ -70,6 +71,7 @@ export async function readWavHeader(fileSystem, path) {
     encoding,
     sampleRate,
     channelCount,
+    bytesPerFrame,
     dataOffset: dataChunk.offset,
     frameCount: Math.floor(dataChunk.size / bytesPerFrame),
   };
@@ -107,7 +109,7 @@ export function writeWavHeader(fileSystem, path, format) {
 }
 
 /**
- * Sets both size fields of a 16-bit WAV file from the file's length. Use it on
+ * Sets both size fields of a PCM WAV file from the file's length. Use it on
  * a file that ends with its samples, such as a take cut off by a crash.
  *
  * @param {string} path Absolute.
@@ -115,8 +117,7 @@ export function writeWavHeader(fileSystem, path, format) {
  */
 export async function repairWavHeader(fileSystem, path) {
   const layout = await readWavHeader(fileSystem, path);
-  const {channelCount, dataOffset} = layout;
-  const bytesPerFrame = channelCount * BYTES_PER_SAMPLE;
+  const {bytesPerFrame, dataOffset} = layout;
   const fileSize = await fileSystem.getSize(path);
   const frameCount = Math.floor((fileSize - dataOffset) / bytesPerFrame);
   const dataBytes = frameCount * bytesPerFrame;

@@ -58,16 +58,18 @@ export async function readAiffHeader(fileSystem, path) {
   const compressionType = isAifc ? getFourCc(common, 18).toLowerCase() : 'none';
   const format = getSampleFormat(compressionType, common.getUint16(6));
   const channelCount = common.getUint16(0);
+  const bytesPerFrame = (format?.sampleBytes ?? 0) * channelCount;
   const skippedBytes = SOUND_HEADER_BYTES + sound.getUint32(0);
   const framesPerPacket =
     compressionType === 'ima4' ? IMA4_FRAMES_PER_PACKET : 1;
   const storedFrameCount = format
-    ? (soundChunk.size - skippedBytes) / (format.sampleBytes * channelCount)
+    ? (soundChunk.size - skippedBytes) / bytesPerFrame
     : Infinity;
   return {
     encoding: format?.encoding ?? null,
     sampleRate: Math.round(getFloat80(common, 8)),
     channelCount,
+    bytesPerFrame,
     dataOffset: soundChunk.offset + skippedBytes,
     frameCount: Math.min(
       common.getUint32(2) * framesPerPacket,

@@ -69,6 +69,7 @@ export async function readCafHeader(fileSystem, path) {
     encoding: getEncoding(description),
     sampleRate: description.sampleRate,
     channelCount: description.channelCount,
+    bytesPerFrame: bytesPerPacket,
     dataOffset: dataChunk.offset + EDIT_COUNT_BYTES,
     frameCount: hasFixedPackets
       ? Math.floor(dataBytes / bytesPerPacket) * framesPerPacket

@@ -26,6 +26,8 @@ async function moveSegments(fileSystem, sourcePath, targetPath) {
  * @param {string} options.sourcePath Absolute.
  * @param {string} options.filePath The new track's stored path.
  * @param {number} options.sampleRate The project's.
+ * @param {boolean} [options.isExcludedFromBackup] For audio that can be made
+ *   again, such as a stem.
  * @param {(fraction: number) => void} [options.onProgress]
  * @param {AbortSignal} [options.signal]
  * @returns {Promise<{filePath: string, channelCount: number, frameCount: number, durationMs: number}>}

@@ -2,8 +2,10 @@ import uuid from 'react-native-uuid';
 
 import {detectContainer} from './container';
 
-const EXTENSION_PATTERN = /\.([a-z0-9]{2,4})$/;
-// The one accepted format that `detectContainer` cannot identify.
+// Formats that a platform may decode although `detectContainer` does not know
+// them. FLAC is among them because an ID3 tag can hide its signature.
+const OTHER_EXTENSION_PATTERN = /\.(aac|amr|flac|ogg|opus|webm)$/;
+// The one accepted format without a signature.
 const DEFAULT_EXTENSION = 'mp3';
 
 /** Holds picked and shared files until they become projects. */
@@ -28,7 +30,7 @@ export async function createStagingPath(fileSystem, extension) {
 export async function stageFile(fileSystem, {path, name}) {
   const extension =
     (await detectContainer(fileSystem, path)) ??
-    name.toLowerCase().match(EXTENSION_PATTERN)?.[1] ??
+    name.toLowerCase().match(OTHER_EXTENSION_PATTERN)?.[1] ??
     DEFAULT_EXTENSION;
   const stagedPath = await createStagingPath(fileSystem, extension);
   await fileSystem.move(path, stagedPath);
