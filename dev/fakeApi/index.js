@@ -8,8 +8,6 @@ import {parse as parseYaml} from 'yaml';
 import {createFakeBackend, routes} from './backend';
 import {toneMedia} from './toneMedia';
 
-export {STEM_AMPLITUDE, STEM_FREQUENCIES_HZ} from './toneMedia';
-
 const OPENAPI_PATH = path.join(__dirname, '../../server/openapi.yaml');
 
 function sendValidationError(error, request, response, _next) {

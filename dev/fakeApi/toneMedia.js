@@ -3,22 +3,10 @@ import {mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
+import {STEM_AMPLITUDE, STEM_FREQUENCIES_HZ} from '../testing/tones';
 
 const runCommand = promisify(execFile);
 const PEAK_INTERVAL_MS = 10;
-
-/** No frequency is a harmonic of another, so a spectrum shows which stems play. */
-export const STEM_FREQUENCIES_HZ = {
-  vocals: 440,
-  drums: 170,
-  bass: 70,
-  guitar: 730,
-  other: 1130,
-  instrumental: 290,
-};
-
-/** The fixed amplitude of ffmpeg's sine source, on both channels. */
-export const STEM_AMPLITUDE = 1 / 8;
 
 async function withTemporaryFile(fileName, callback) {
   const directory = await mkdtemp(path.join(tmpdir(), 'takeapart-fake-api-'));

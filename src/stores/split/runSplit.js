@@ -22,8 +22,8 @@ const STEPS_BY_STATUS = {
  * @property {object} services The thunk extra argument.
  * @property {() => object} getState
  * @property {AbortSignal} signal
- * @property {(action: object) => void} dispatch Drops actions after an abort, so
- *   a late result cannot reach a later run of the same project.
+ * @property {Function} dispatch Drops actions after an abort, so that a
+ *   late result cannot reach a later run of the same project.
  * @property {(isRetrying: boolean) => void} onRetryingChange
  * @property {(apiFunction: Function, parameters: object) => Promise<*>} callApi
  *   Repeats the request after transient errors.
@@ -33,11 +33,8 @@ const STEPS_BY_STATUS = {
 function createSplitContext(taskContext, projectId) {
   const {services, signal} = taskContext;
 
-  function dispatch(action) {
-    if (!signal.aborted) {
-      taskContext.dispatch(action);
-    }
-  }
+  const dispatch = action =>
+    signal.aborted ? undefined : taskContext.dispatch(action);
 
   const onRetryingChange = isRetrying =>
     dispatch(retryingChanged({projectId, isRetrying}));

@@ -22,6 +22,8 @@ export async function sendCleanupRequests({
   while (selectCleanupRequests(getState()).length > 0) {
     const [request] = selectCleanupRequests(getState());
     const sendRequest = OPERATIONS[request.operation];
+    // A relaunch must not find a project whose job has been deleted.
+    await services.flushState();
     try {
       await retryWithBackoff(
         () => sendRequest(services.apiClient, request.resourceId, signal),

@@ -5,7 +5,7 @@ import {
   writeBeatTimes,
 } from '../../audio/files';
 import {importTrack} from '../../audio/import';
-import {STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
+import {AudioType, STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
 import {getRequiredBytes} from '../../utils/projects/requiredSpace';
 import {splitCompleted, transferProgressed} from '../slices/projects';
 import {createTrack, tracksAdded} from '../slices/tracks';
@@ -15,6 +15,8 @@ import {SplitError} from './SplitError';
 
 // The part of a stem's progress that its download takes; decoding takes the rest.
 const DOWNLOAD_SHARE = 0.8;
+
+const SPEECH_TRACK_NAMES = {vocals: 'Voice', instrumental: 'Background'};
 
 const getStemFilePath = (project, stemType) =>
   getTrackFilePath(project.id, project.stemTrackIds[stemType]);
@@ -80,6 +82,7 @@ async function storeMissingStems(context, project, stems) {
 
 function readStemTracks(fileSystem, project) {
   const stemTypes = STEM_TYPES_BY_SPLIT_MODE[project.splitMode];
+  const isSpeech = project.audioType === AudioType.Speech;
   return Promise.all(
     stemTypes.map(async (stemType, order) => {
       const filePath = getStemFilePath(project, stemType);
@@ -92,6 +95,7 @@ function readStemTracks(fileSystem, project) {
         projectId: project.id,
         kind: 'stem',
         stemType,
+        ...(isSpeech && {name: SPEECH_TRACK_NAMES[stemType]}),
         order,
         filePath,
         channelCount,
