@@ -1,6 +1,6 @@
+import {DEFAULT_BPM} from '../../constants/mix';
+
 /**
- * @typedef {{startMs: number, endMs: number}} Loop
- *
  * @typedef {{speed: number, pitchSemitones: number}} Practice
  *
  * @typedef {object} Metronome
@@ -8,20 +8,25 @@
  * @property {number} bpm The tempo when `beatTimesMs` is null.
  * @property {number[] | null} beatTimesMs Detected beats, in ascending order.
  * @property {0.5 | 1 | 2} beatMultiplier Clicks per detected beat.
+ *
+ * @typedef {object} PlaybackSettings
+ * @property {string} title Shown on the lock screen.
+ * @property {object[]} tracks
+ * @property {{startMs: number, endMs: number} | null} loop
+ * @property {Practice} practice
+ * @property {Metronome} metronome
  */
 
-export const MIN_LOOP_MS = 250;
-export const BPM_RANGE = {min: 40, max: 240};
-export const SPEED_RANGE = {min: 0.5, max: 1.5};
-export const PITCH_SEMITONES_RANGE = {min: -12, max: 12};
-
-/** @type {Practice} */
-export const DEFAULT_PRACTICE = {speed: 1, pitchSemitones: 0};
-
-/** @type {Metronome} */
-export const DEFAULT_METRONOME = {
-  isOn: false,
-  bpm: 120,
-  beatTimesMs: null,
-  beatMultiplier: 1,
+/** @type {PlaybackSettings} */
+export const DEFAULT_PLAYBACK_SETTINGS = {
+  title: '',
+  tracks: [],
+  loop: null,
+  practice: {speed: 1, pitchSemitones: 0},
+  metronome: {
+    isOn: false,
+    bpm: DEFAULT_BPM,
+    beatTimesMs: null,
+    beatMultiplier: 1,
+  },
 };

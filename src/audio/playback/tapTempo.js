@@ -1,4 +1,5 @@
-import {BPM_RANGE} from './playbackSettings';
+import {BPM_RANGE} from '../../constants/mix';
+import {clamp} from '../../utils/clamp';
 
 // Longer than a beat at the slowest tempo, so it can only be a new attempt.
 const RESET_INTERVAL_MS = 2000;
@@ -22,6 +23,6 @@ export function createTapTempo() {
     }
     const intervalMs = (timeMs - tapTimesMs[0]) / (tapTimesMs.length - 1);
     const bpm = Math.round(60_000 / intervalMs);
-    return Math.min(BPM_RANGE.max, Math.max(BPM_RANGE.min, bpm));
+    return clamp(bpm, BPM_RANGE.min, BPM_RANGE.max);
   };
 }

@@ -1,0 +1,191 @@
+// The JSI host objects behind the library's node classes, forwarding to the core.
+
+// In the order of the core's enums.
+const CHANNEL_COUNT_MODES = ['max', 'clamped-max', 'explicit'];
+const CHANNEL_INTERPRETATIONS = ['speakers', 'discrete'];
+const FILTER_TYPES = [
+  'lowpass',
+  'highpass',
+  'bandpass',
+  'lowshelf',
+  'highshelf',
+  'peaking',
+];
+
+const AUTOMATION_METHODS = [
+  'setValueAtTime',
+  'linearRampToValueAtTime',
+  'setTargetAtTime',
+  'cancelScheduledValues',
+];
+
+const encodeChannelOptions = ({
+  channelCount = 2,
+  channelCountMode = 'max',
+  channelInterpretation = 'speakers',
+}) => [
+  channelCount,
+  CHANNEL_COUNT_MODES.indexOf(channelCountMode),
+  CHANNEL_INTERPRETATIONS.indexOf(channelInterpretation),
+];
+
+const encodeBuffer = ({channels, length}) => [
+  channels.length,
+  length,
+  ...channels,
+];
+
+/** A parameter that keeps the value given to its node's constructor. */
+const createFixedParam = () => ({
+  checkCurveExclusion: () => ({status: 'success'}),
+  setValueAtTime() {},
+});
+
+/**
+ * Returns the node factory methods of a host context.
+ *
+ * @param {Function} send Sends a command to the core.
+ * @param {Function} sendGraphChange Sends one that counts toward the core's limit.
+ */
+export function createHostNodeFactories(send, sendGraphChange) {
+  let lastId = 0;
+
+  function createNode(command, ...commandArguments) {
+    const id = ++lastId;
+    sendGraphChange(command, id, ...commandArguments);
+    return {
+      id,
+      connect: target =>
+        sendGraphChange(
+          target.isParam ? 'connectParam' : 'connect',
+          id,
+          target.id,
+        ),
+      disconnect: target => sendGraphChange('disconnect', id, target.id),
+    };
+  }
+
+  function createParam(id, initialValue) {
+    const param = {
+      ...createFixedParam(),
+      id,
+      isParam: true,
+    };
+    Object.defineProperty(param, 'value', {
+      get: () => initialValue,
+      set: value => send('setValue', id, value),
+    });
+    for (const method of AUTOMATION_METHODS) {
+      param[method] = (...values) => send(method, id, ...values);
+    }
+    return param;
+  }
+
+  function createSource(command, ...commandArguments) {
+    const node = createNode(command, ...commandArguments);
+    const source = {
+      ...node,
+      offset: createFixedParam(),
+      detune: createFixedParam(),
+      playbackRate: createFixedParam(),
+      start: (time, offset = 0) => send('start', node.id, time, offset),
+      stop: time => send('stop', node.id, time),
+    };
+    return Object.defineProperty(source, 'onEnded', {
+      set: listenerId => send('setOnEnded', node.id, listenerId),
+    });
+  }
+
+  return {
+    createGain({gain = 1, ...options}) {
+      const node = createNode(
+        'createGain',
+        ...encodeChannelOptions(options),
+        gain,
+      );
+      return {...node, gain: createParam(node.id, gain)};
+    },
+
+    createDelay({delayTime, maxDelayTime, ...options}) {
+      const node = createNode(
+        'createDelay',
+        ...encodeChannelOptions(options),
+        delayTime,
+        maxDelayTime,
+      );
+      return {...node, delayTime: createParam(node.id, delayTime)};
+    },
+
+    createBiquadFilter: ({type, frequency, Q = 1, gain = 0, ...options}) => ({
+      ...createNode(
+        'createBiquadFilter',
+        ...encodeChannelOptions(options),
+        FILTER_TYPES.indexOf(type),
+        frequency,
+        Q,
+        gain,
+      ),
+      frequency: createFixedParam(),
+      detune: createFixedParam(),
+      Q: createFixedParam(),
+      gain: createFixedParam(),
+    }),
+
+    createIIRFilter: ({feedforward, feedback}) =>
+      createNode(
+        'createIIRFilter',
+        Float32Array.from(feedforward),
+        Float32Array.from(feedback),
+      ),
+
+    createWaveShaper() {
+      const node = createNode('createWaveShaper');
+      return {...node, setCurve: curve => send('setCurve', node.id, curve)};
+    },
+
+    createConvolver() {
+      const node = createNode('createConvolver');
+      const setBuffer = buffer =>
+        send('setImpulseResponse', node.id, ...encodeBuffer(buffer));
+      return {...node, setBuffer};
+    },
+
+    createAnalyser() {
+      const node = createNode('createAnalyser');
+      return Object.defineProperty(node, 'fftSize', {
+        set: size => send('setFftSize', node.id, size),
+      });
+    },
+
+    createConstantSource: ({offset = 1}) =>
+      createSource('createConstantSource', offset),
+
+    createBufferSource() {
+      const source = createSource('createBufferSource');
+      source.setBuffer = buffer =>
+        send('setSourceBuffer', source.id, ...encodeBuffer(buffer));
+      return source;
+    },
+
+    createBufferQueueSource({
+      pitchCorrection = false,
+      playbackRate = 1,
+      detune = 0,
+    }) {
+      const source = createSource(
+        'createBufferQueueSource',
+        pitchCorrection,
+        playbackRate,
+        detune,
+      );
+      source.enqueueBuffer = buffer =>
+        send(
+          'enqueueBuffer',
+          source.id,
+          pitchCorrection,
+          ...encodeBuffer(buffer),
+        );
+      return source;
+    },
+  };
+}

@@ -1,0 +1,35 @@
+/** @returns {Float32Array[]} Writable views of an AudioBuffer's samples. */
+export function getChannels(buffer) {
+  return Array.from({length: buffer.numberOfChannels}, (_, channelIndex) =>
+    buffer.getChannelData(channelIndex),
+  );
+}
+
+export function createSilentBuffer(
+  audioEngine,
+  {channelCount, frameCount, sampleRate},
+) {
+  return new audioEngine.AudioBuffer({
+    numberOfChannels: channelCount,
+    length: frameCount,
+    sampleRate,
+  });
+}
+
+export function writeChannels(buffer, channels, startFrame) {
+  // The native copyToChannel ignores the bounds of a subarray.
+  channels.forEach((samples, channelIndex) =>
+    buffer.getChannelData(channelIndex).set(samples, startFrame),
+  );
+}
+
+/** @param {Float32Array[]} channels */
+export function createBuffer(audioEngine, channels, sampleRate) {
+  const buffer = createSilentBuffer(audioEngine, {
+    channelCount: channels.length,
+    frameCount: channels[0].length,
+    sampleRate,
+  });
+  writeChannels(buffer, channels, 0);
+  return buffer;
+}
