@@ -39,12 +39,10 @@ async function ensureDatabase(databaseUrl) {
   }
 }
 
-for (const program of ['ffmpeg', 'ffprobe']) {
-  if (spawnSync(program, ['-version']).status !== 0) {
-    exitWithMessage(
-      `${program} is not on PATH. Run "brew install ffmpeg" or "sudo apt install ffmpeg".`,
-    );
-  }
+if (spawnSync('ffmpeg', ['-version']).status !== 0) {
+  exitWithMessage(
+    'ffmpeg is not on PATH. Run "brew install ffmpeg" or "sudo apt install ffmpeg".',
+  );
 }
 
 try {

@@ -1,5 +1,5 @@
 /** Every `errorCode` that the API answers with, and its HTTP status. */
-export const STATUS_BY_ERROR_CODE = {
+const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_part: 400,
   invalid_install_id: 401,

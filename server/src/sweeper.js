@@ -24,8 +24,8 @@ async function removeOrphans(area, listOwnerIds) {
  */
 export async function runSweep(context) {
   const {database, storage} = context;
-  await retryAbandonedTasks(context);
   await failOverdueJobs(context);
+  await retryAbandonedTasks(context);
   await deleteExpiredUploads(database);
   await deleteStaleStatistics(database);
   await removeOrphans(storage.uploads, () => listUploadIds(database));

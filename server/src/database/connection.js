@@ -3,6 +3,8 @@ import pg from 'pg';
 import {ApiError} from '../errors.js';
 
 const CONNECTION_TIMEOUT_MS = 10000;
+// Releases the row locks of a process that froze or lost its network.
+const IDLE_TRANSACTION_TIMEOUT_MS = 20000;
 
 // Counts, sizes and durations stay far below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -50,6 +52,7 @@ export function connectDatabase(databaseUrl, logger) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // Without listeners, a dropped connection would end the process. The pool
   // repeats the errors of idle clients, which the client's listener has logged.

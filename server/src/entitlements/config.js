@@ -45,8 +45,8 @@ function readPlayStoreConfig(environment) {
  */
 export function readStoreConfig(environment) {
   const settings = cleanEnv(environment, {
-    WEEKLY_PRODUCT_ID: str({default: `${APPLICATION_ID}.weekly`}),
-    MONTHLY_PRODUCT_ID: str({default: `${APPLICATION_ID}.monthly`}),
+    WEEKLY_PRODUCT_ID: str({default: 'takeapart.weekly'}),
+    MONTHLY_PRODUCT_ID: str({default: 'takeapart.monthly'}),
   });
   return {
     planByProductId: new Map([

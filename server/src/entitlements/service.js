@@ -1,3 +1,4 @@
+import {ApiError} from '../errors.js';
 import {upsertInstall} from '../installs/queries.js';
 import * as queries from './queries.js';
 
@@ -16,6 +17,17 @@ export async function getEntitlement(connection, installId) {
     plan: active ? latest.plan : null,
     expiresAt: latest.expiresAt.toISOString(),
   };
+}
+
+/** Keeps a store outage at a renewal from showing the paywall to a subscriber. */
+export async function requireConfirmedExpiry(connection, installId) {
+  const latest = await queries.findLatestSubscription(connection, installId);
+  if (latest && latest.verifiedAt < latest.expiresAt) {
+    throw new ApiError(
+      'store_unavailable',
+      'The store has not confirmed whether the subscription was renewed',
+    );
+  }
 }
 
 /** @param {{installId: string, platform: string, purchaseToken: string}} purchase */

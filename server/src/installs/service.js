@@ -1,4 +1,8 @@
-import {getEntitlement, refreshSubscriptions} from '../entitlements/service.js';
+import {
+  getEntitlement,
+  refreshSubscriptions,
+  requireConfirmedExpiry,
+} from '../entitlements/service.js';
 import {ApiError} from '../errors.js';
 import * as queries from './queries.js';
 
@@ -44,6 +48,7 @@ export async function reserveSplit(transaction, installId, jobId) {
   }
   const {freeSplitsUsed} = await queries.getUsage(transaction, installId);
   if (freeSplitsUsed >= FREE_SPLIT_LIMIT) {
+    await requireConfirmedExpiry(transaction, installId);
     throw new ApiError(
       'quota_exceeded',
       `freeSplitsUsed=${freeSplitsUsed} has reached the limit, and no subscription is active`,

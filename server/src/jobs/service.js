@@ -3,7 +3,7 @@ import {ApiError} from '../errors.js';
 import {upsertInstall} from '../installs/queries.js';
 import {reserveSplit} from '../installs/service.js';
 import {JOB_TIMEOUT_MS, RETENTION_MS} from '../retention.js';
-import {estimateScratchBytes} from '../tasks/plan.js';
+import {estimateScratchBytes} from '../separation/ranges.js';
 import {describeStems} from '../stems/service.js';
 import {createTasks} from '../tasks/service.js';
 import {deleteUploadWithoutJobs, lockUpload} from '../uploads/queries.js';

@@ -23,8 +23,3 @@ export function planTasks(durationMs) {
   };
   return [...rangeTasks, assemblyTask];
 }
-
-/** The mixture and four stems, as stereo floats at 44.1 kHz. */
-export function estimateScratchBytes(durationMs) {
-  return Math.ceil(durationMs * 44.1 * 8 * 5);
-}

@@ -47,7 +47,14 @@ function startHeartbeat(context, task, shutdownSignal) {
 }
 
 /** @returns {Promise<boolean>} False if the attempt had lost its lease. */
-function recordError(context, task, error) {
+function recordOutcome(context, task, outcome, shutdownSignal) {
+  const {error} = outcome;
+  if (!error) {
+    return completeTask(context, task, outcome);
+  }
+  if (shutdownSignal.aborted) {
+    return releaseTask(context, task);
+  }
   if (error instanceof UnreadableAudioError) {
     return failTask(context, task, 'unreadable_audio');
   }
@@ -57,23 +64,16 @@ function recordError(context, task, error) {
   return retryTask(context, task);
 }
 
-/** @returns {Promise<boolean>} Whether the attempt's output is kept. */
-async function recordOutcome(context, task, outcome, shutdownSignal) {
+function logOutcome({logger}, task, {error, workMs, isInterrupted}) {
   const {jobId, kind, range, attempt} = task;
-  const logger = context.logger.child({jobId, kind, range, attempt});
-  if (!outcome.error) {
-    logger.info({workMs: outcome.workMs}, 'Task finished');
-    return completeTask(context, task, outcome);
-  }
-  if (shutdownSignal.aborted) {
-    await releaseTask(context, task);
-    logger.info('Task released');
-  } else if (await recordError(context, task, outcome.error)) {
-    logger.error({err: outcome.error}, 'Task failed');
+  const fields = {jobId, kind, range, attempt, workMs};
+  if (isInterrupted) {
+    logger.info(fields, 'Task stopped');
+  } else if (error) {
+    logger.error({...fields, err: error}, 'Task failed');
   } else {
-    logger.info('Task stopped, because its job ended or its lease expired');
+    logger.info(fields, 'Task finished');
   }
-  return false;
 }
 
 /** @param {import('./execution.js').Processor} processor */
@@ -99,8 +99,20 @@ export function createTaskRunner(context, processor) {
   async function runTask(claim, shutdownSignal) {
     const {task} = claim;
     const outcome = await runAttempt(claim, shutdownSignal);
-    const isKept = await recordOutcome(context, task, outcome, shutdownSignal);
-    if (!isKept) {
+    const heldLease = await recordOutcome(
+      context,
+      task,
+      outcome,
+      shutdownSignal,
+    ).catch(cause => {
+      // The lease will expire, and the task will be repeated.
+      throw new Error(`Task outcome was not recorded for jobId=${task.jobId}`, {
+        cause,
+      });
+    });
+    const isInterrupted = !heldLease || shutdownSignal.aborted;
+    logOutcome(context, task, {...outcome, isInterrupted});
+    if (outcome.error || !heldLease) {
       const outputDirectory = getOutputDirectory(storage, task);
       await rm(outputDirectory, {recursive: true, force: true});
     } else if (task.kind === 'assembly') {

@@ -1,4 +1,5 @@
 import {writeFile} from 'node:fs/promises';
+import PQueue from 'p-queue';
 import getRawBody from 'raw-body';
 import {probeAudio, UnreadableAudioError} from '../audio/probe.js';
 import {ApiError} from '../errors.js';
@@ -9,6 +10,9 @@ import * as queries from './queries.js';
 
 // About the time in which a phone finishes one of its open uploads.
 const OPEN_UPLOAD_RETRY_SECONDS = 30;
+
+// A check reads the whole file and starts ffmpeg, so a burst must take turns.
+const checkQueue = new PQueue({concurrency: 8});
 
 /** @typedef {{installId: string, uploadId: string}} UploadKey */
 
@@ -93,8 +97,9 @@ export async function storePart({database, storage}, key, {partNumber, body}) {
   }
   const {offset, length} = locatePart(upload, partNumber);
   const bytes = await readPartBody(body, partNumber, length);
-  // A late repeat must not change a file that has been checked.
-  if (!isCompleted(upload)) {
+  // While the body arrived, the upload may have been deleted or completed. A
+  // late repeat must not change a file that has been checked.
+  if (!isCompleted(await requireUpload(database, key))) {
     await writePart(storage.uploads.getPath(upload.id), offset, bytes);
     await queries.insertPart(database, upload.id, partNumber);
   }
@@ -137,7 +142,7 @@ async function probeUpload(context, upload) {
   }
 }
 
-export async function completeUpload(context, key, expectedSha256) {
+async function checkUpload(context, key, expectedSha256) {
   const upload = await requireUpload(context.database, key);
   if (isCompleted(upload)) {
     return {uploadId: upload.id, durationMs: upload.durationMs};
@@ -149,6 +154,10 @@ export async function completeUpload(context, key, expectedSha256) {
   const {durationMs} = await probeUpload(context, upload);
   await queries.setDuration(context.database, upload.id, durationMs);
   return {uploadId: upload.id, durationMs};
+}
+
+export function completeUpload(context, key, expectedSha256) {
+  return checkQueue.add(() => checkUpload(context, key, expectedSha256));
 }
 
 /** Deletes the upload unless an unfinished or done job was made from it. */
