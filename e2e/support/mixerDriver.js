@@ -38,8 +38,20 @@ function createMixerDriver(page, app) {
     await expect(app.getButton('Play')).toBeVisible();
   }
 
+  /** Drags without releasing. */
+  async function startDrag(locator, distance) {
+    await locator.hover();
+    const box = await locator.boundingBox();
+    const x = box.x + box.width / 2 + Math.sign(distance) * ACTIVATION_DISTANCE;
+    const y = box.y + box.height / 2;
+    await page.mouse.down();
+    await page.mouse.move(x, y);
+    await page.mouse.move(x + distance, y, {steps: 4});
+  }
+
   return {
     ruler,
+    startDrag,
     getSlider,
     getSwitch: getControl('switch'),
     getRadio: getControl('radio'),
@@ -64,14 +76,7 @@ function createMixerDriver(page, app) {
     },
 
     async dragHorizontally(locator, distance) {
-      await locator.hover();
-      const box = await locator.boundingBox();
-      const x =
-        box.x + box.width / 2 + Math.sign(distance) * ACTIVATION_DISTANCE;
-      const y = box.y + box.height / 2;
-      await page.mouse.down();
-      await page.mouse.move(x, y);
-      await page.mouse.move(x + distance, y, {steps: 4});
+      await startDrag(locator, distance);
       await page.mouse.up();
     },
 

@@ -1,8 +1,8 @@
-import {MIN_LOOP_MS} from '../../constants/mix';
+import {BPM_RANGE, MIN_LOOP_MS} from '../../constants/mix';
 import {clamp} from '../clamp';
 
-/** Half a beat at 40 BPM. A greater distance means a passage without beats. */
-const MAX_SNAP_DISTANCE_MS = 750;
+/** A beat at the slowest tempo. A longer gap is a passage without beats. */
+const MAX_BEAT_MS = 60_000 / BPM_RANGE.min;
 
 /**
  * @typedef {object} LoopConstraints
@@ -32,9 +32,7 @@ function snapTime(timeMs, snapTimesMs) {
   const previousMs = snapTimesMs[index - 1] ?? -Infinity;
   const nextMs = snapTimesMs[index] ?? Infinity;
   const nearestMs = timeMs - previousMs < nextMs - timeMs ? previousMs : nextMs;
-  return Math.abs(nearestMs - timeMs) <= MAX_SNAP_DISTANCE_MS
-    ? nearestMs
-    : timeMs;
+  return Math.abs(nearestMs - timeMs) <= MAX_BEAT_MS / 2 ? nearestMs : timeMs;
 }
 
 /**
@@ -61,7 +59,9 @@ export function stepLoopEdge(loop, edge, stepMs, {durationMs, snapTimesMs}) {
     stepMs > 0
       ? findLowerBound(snapTimesMs, loop[edge] + 1)
       : findLowerBound(snapTimesMs, loop[edge] - 1) - 1;
-  const timeMs = snapTimesMs[beatIndex] ?? loop[edge] + stepMs;
+  const beatMs = snapTimesMs[beatIndex] ?? Infinity;
+  const isAdjacent = Math.abs(beatMs - loop[edge]) <= MAX_BEAT_MS;
+  const timeMs = isAdjacent ? beatMs : loop[edge] + stepMs;
   return moveLoopEdge(loop, edge, timeMs, {durationMs, snapTimesMs: []});
 }
 

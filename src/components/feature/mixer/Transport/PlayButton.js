@@ -12,7 +12,7 @@ export default function PlayButton({player, isPlaying, countIn}) {
       diagnostics.reportError(error);
       showToast({
         tone: 'error',
-        title: 'Can’t play right now',
+        title: "Can't play right now",
         message: 'A call or another app may be using the audio. Try again.',
       });
     }
