@@ -22,6 +22,16 @@ test('a new job is queued and has an estimate', async () => {
   assert.ok(job.estimatedRemainingMs > 0);
 });
 
+test('a longer recording has a longer estimate', async () => {
+  const song = await client.fetchBody('GET', '/estimate?durationMs=180000');
+  const rehearsal = await client.fetchBody(
+    'GET',
+    '/estimate?durationMs=7200000',
+  );
+
+  assert.ok(rehearsal.estimatedProcessingMs > 30 * song.estimatedProcessingMs);
+});
+
 test('a done job lists its stems in order, and its analysis', async () => {
   const job = await createDoneJob(server, client, recording);
 

@@ -10,15 +10,10 @@ const recording = await createRecording(1);
 const server = await startTestServer();
 const client = server.createClient();
 
-async function sweepAfter(interval) {
-  await server.advanceTime(interval);
-  await server.runSweep();
-}
-
 test('a job may wait for just under 2 hours', async () => {
   const {jobId} = await client.createJob(recording);
 
-  await sweepAfter('115 minutes');
+  await server.sweepAfter('115 minutes');
 
   assert.equal(getOutcome(await client.getJob(jobId)), 'queued');
 });
@@ -26,7 +21,7 @@ test('a job may wait for just under 2 hours', async () => {
 test('a job that waits for 2 hours times out and is refunded', async () => {
   const {jobId} = await client.createJob(recording);
 
-  await sweepAfter('2 hours');
+  await server.sweepAfter('2 hours');
 
   assert.equal(getOutcome(await client.getJob(jobId)), 'failed: timeout');
   assert.equal(await client.countFreeSplits(), 0);
@@ -35,7 +30,7 @@ test('a job that waits for 2 hours times out and is refunded', async () => {
 test('stems are kept for just under 24 hours', async () => {
   const {stems} = await createDoneJob(server, client, recording);
 
-  await sweepAfter('23 hours 55 minutes');
+  await server.sweepAfter('23 hours 55 minutes');
 
   assert.equal(String(await client.download(stems[0].url)), 'vocals audio');
 });
@@ -43,7 +38,7 @@ test('stems are kept for just under 24 hours', async () => {
 test('after 24 hours only the expired job remains', async () => {
   const {jobId} = await createDoneJob(server, client, recording);
 
-  await sweepAfter('24 hours');
+  await server.sweepAfter('24 hours');
 
   const job = await client.getJob(jobId);
   assert.equal(getOutcome(job), 'failed: expired');
@@ -55,7 +50,7 @@ test('expiry refunds a job with a stem left to download', async () => {
   const job = await createDoneJob(server, client, recording);
   await downloadStems(server, client, {...job, stems: job.stems.slice(1)});
 
-  await sweepAfter('24 hours');
+  await server.sweepAfter('24 hours');
 
   assert.equal(await client.countFreeSplits(), 0);
 });
@@ -64,7 +59,7 @@ test('expiry does not refund a delivered job', async () => {
   const job = await createDoneJob(server, client, recording);
   await downloadStems(server, client, job);
 
-  await sweepAfter('24 hours');
+  await server.sweepAfter('24 hours');
   await client.cancelJob(job.jobId);
 
   assert.equal(await client.countFreeSplits(), 1);
@@ -74,7 +69,7 @@ test('an abandoned upload is removed', async () => {
   const upload = await client.startUpload(recording);
   await upload.sendParts();
 
-  await sweepAfter('22 hours');
+  await server.sweepAfter('22 hours');
 
   assertError(await client.send('GET', upload.path), 404, 'not_found');
   assert.deepEqual(await server.listFiles(), []);
@@ -85,7 +80,7 @@ test('an old upload is kept while its job is unfinished', async () => {
   await server.advanceTime('21 hours 30 minutes');
   await client.fetchBody('POST', '/jobs', {uploadId, mode: 'full'});
 
-  await sweepAfter('1 hour');
+  await server.sweepAfter('1 hour');
 
   assert.deepEqual(await server.listFiles(), [`uploads/${uploadId}`]);
 });
@@ -95,7 +90,7 @@ test('the sweep removes orphans, but no entry that is not its own', async () => 
   await mkdir(scratch.getPath(randomUUID()));
   await mkdir(scratch.getPath('lost+found'));
 
-  await server.runSweep();
+  await server.sweepAfter('10 seconds');
 
   assert.deepEqual(await server.listFiles(), ['scratch/lost+found']);
   await scratch.remove('lost+found');

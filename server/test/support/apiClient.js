@@ -129,7 +129,7 @@ class ApiClient {
   purchaseWeeklyPlan() {
     return this.send('PUT', '/entitlement', {
       platform: 'ios',
-      productId: 'com.takeapart.weekly',
+      productId: 'takeapart.weekly',
       purchaseToken: `fake:weekly:${Date.now() + WEEK_MS}:1`,
     });
   }

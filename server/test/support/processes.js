@@ -2,6 +2,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
+import {waitUntil} from './waitUntil.js';
 
 export const SERVER_DIRECTORY = join(import.meta.dirname, '../..');
 
@@ -29,7 +30,9 @@ async function startProcess(entryPath, variables) {
   return {
     pid: child.pid,
     port: readyRecord.port,
-    logLines,
+    /** Resolves with the first log line that includes `text`. */
+    waitForLog: text =>
+      waitUntil(() => logLines.find(line => line.includes(text))),
     /** Resolves with the exit code. */
     stop(signal = 'SIGTERM') {
       child.kill(signal);
@@ -45,4 +48,15 @@ export async function startApiProcess(variables, entryPath = 'src/api.js') {
 
 export function startWorkerProcess(variables) {
   return startProcess('src/worker.js', variables);
+}
+
+export function waitForExit(pid, waitOptions) {
+  return waitUntil(() => {
+    try {
+      // Signal 0 only checks that the process exists.
+      return !process.kill(pid, 0);
+    } catch (error) {
+      return error.code === 'ESRCH';
+    }
+  }, waitOptions);
 }

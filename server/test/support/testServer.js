@@ -45,7 +45,10 @@ export async function startTestServer({variables, purchaseVerifier} = {}) {
     advanceTime: environment.advanceTime,
     listFiles: environment.listFiles,
     createClient: installId => createApiClient(baseUrl, installId),
-    runSweep: () => runSweep(context),
+    async sweepAfter(interval) {
+      await environment.advanceTime(interval);
+      await runSweep(context);
+    },
     /** Empties the queue, one task at a time. */
     runTasks(overrides) {
       const runner = createTaskRunner(context, {
