@@ -29,18 +29,6 @@ export function* generateSpectra(samples, {fftSize, hopSize}) {
   }
 }
 
-/** Returns the window that makes overlapping steps sum to the input. */
-function createSynthesisWindow({fftSize, hopSize}) {
-  const window = createHannWindow(fftSize);
-  const powers = new Float32Array(hopSize);
-  window.forEach((weight, index) => {
-    powers[index % hopSize] += weight ** 2;
-  });
-  return window.map(
-    (weight, index) => weight / powers[index % hopSize] / fftSize,
-  );
-}
-
 /**
  * Applies a time-varying gain to each frequency of `samples`.
  *
@@ -52,8 +40,9 @@ function createSynthesisWindow({fftSize, hopSize}) {
 export function applyMasks(samples, masks, layout) {
   const {fftSize, hopSize} = layout;
   const fft = getRealFft(fftSize);
-  const window = createSynthesisWindow(layout);
+  const window = createHannWindow(fftSize);
   const output = new Float32Array(samples.length);
+  const weights = new Float32Array(samples.length);
   let step = 0;
   for (const buffer of generateSpectra(samples, layout)) {
     const mask = masks[step];
@@ -66,8 +55,12 @@ export function applyMasks(samples, masks, layout) {
     const end = Math.min(fftSize, samples.length - start);
     for (let index = Math.max(0, -start); index < end; index++) {
       output[start + index] += buffer[index] * window[index];
+      weights[start + index] += fftSize * window[index] * window[index];
     }
     step++;
+  }
+  for (let index = 0; index < output.length; index++) {
+    output[index] /= weights[index];
   }
   return output;
 }
