@@ -51,6 +51,7 @@ module.exports = {
       env: {node: true},
     },
     {files: ['dev/**', 'e2e/**'], env: {browser: true}},
+    {files: ['dev/testing/**'], env: {jest: true}},
     restrictImports(['src/**'], NATIVE_LIBRARIES),
     restrictImports(['src/services/**'], [...VIEW_LAYERS, '**/stores/**']),
     restrictImports(['src/stores/**'], [...NATIVE_LIBRARIES, ...VIEW_LAYERS]),

@@ -20,7 +20,7 @@ const PLANS = [
  */
 export function createBilling(storage) {
   const listeners = new Set();
-  let purchaseOutcome = PurchaseOutcome.PURCHASED;
+  let purchaseOutcome = PurchaseOutcome.Purchased;
   let connection = 'online';
 
   async function connectToStore() {
@@ -60,7 +60,7 @@ export function createBilling(storage) {
     },
     async purchase(plan) {
       await connectToStore();
-      if (purchaseOutcome === PurchaseOutcome.PURCHASED) {
+      if (purchaseOutcome === PurchaseOutcome.Purchased) {
         await startSubscription(plan);
       }
       return purchaseOutcome;

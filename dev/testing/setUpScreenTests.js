@@ -4,3 +4,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Screens wait on real files and HTTP, which take over 1 s on a loaded machine.
+require('@testing-library/react-native').configure({asyncUtilTimeout: 30_000});

@@ -14,7 +14,7 @@ export const PLANS = {
 };
 
 export const PurchaseOutcome = Object.freeze({
-  PURCHASED: 'purchased',
-  PENDING: 'pending',
-  CANCELLED: 'cancelled',
+  Purchased: 'purchased',
+  Pending: 'pending',
+  Cancelled: 'cancelled',
 });

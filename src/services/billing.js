@@ -35,10 +35,10 @@ import {INACTIVE_ENTITLEMENT, PurchaseOutcome} from '../constants/account';
  */
 
 const OUTCOMES_BY_ERROR_CODE = {
-  [ErrorCode.UserCancelled]: PurchaseOutcome.CANCELLED,
-  [ErrorCode.DeferredPayment]: PurchaseOutcome.PENDING,
-  [ErrorCode.Pending]: PurchaseOutcome.PENDING,
-  [ErrorCode.AlreadyOwned]: PurchaseOutcome.PURCHASED,
+  [ErrorCode.UserCancelled]: PurchaseOutcome.Cancelled,
+  [ErrorCode.DeferredPayment]: PurchaseOutcome.Pending,
+  [ErrorCode.Pending]: PurchaseOutcome.Pending,
+  [ErrorCode.AlreadyOwned]: PurchaseOutcome.Purchased,
 };
 
 /** Google Play's offer with one pricing phase: the plain recurring price. */
@@ -76,8 +76,8 @@ async function purchaseProduct(product) {
       requestPurchase(buildPurchaseRequest(product)).catch(reject);
     });
     return purchaseState === 'purchased'
-      ? PurchaseOutcome.PURCHASED
-      : PurchaseOutcome.PENDING;
+      ? PurchaseOutcome.Purchased
+      : PurchaseOutcome.Pending;
   } catch (error) {
     if (error.code in OUTCOMES_BY_ERROR_CODE) {
       return OUTCOMES_BY_ERROR_CODE[error.code];
@@ -146,8 +146,13 @@ export function createBilling({productIds}) {
       return getEntitlement();
     },
     subscribe(listener) {
-      const subscription = purchaseUpdatedListener(() => listener());
-      return () => subscription.remove();
+      // The library queues errors that have no listener, and would deliver
+      // them to the next purchase.
+      const subscriptions = [
+        purchaseUpdatedListener(() => listener()),
+        purchaseErrorListener(() => {}),
+      ];
+      return () => subscriptions.forEach(subscription => subscription.remove());
     },
     openManagement: plan =>
       deepLinkToSubscriptions({

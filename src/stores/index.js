@@ -4,15 +4,19 @@ import {createApiClient} from '../api/client';
 import {createPersistedReducer, protectUnreadableState} from './persistence';
 import rootReducer from './reducers';
 import {addAccountListeners} from './slices/account/listeners';
-import {stateSaveFailed} from './slices/device';
+import {appStarted, stateSaveFailed} from './slices/device';
+import {selectLoadFailed} from './slices/device/selectors';
+import {purgeDeletedTakes} from './slices/mixHistory/thunks';
 import {addProjectListeners} from './slices/projects/listeners';
 import {addSettingsListeners} from './slices/settings/listeners';
 import {selectInstallId} from './slices/settings/selectors';
+import {addSplitListeners} from './split';
 
 const LISTENER_REGISTRARS = [
   addSettingsListeners,
   addAccountListeners,
   addProjectListeners,
+  addSplitListeners,
 ];
 
 /**
@@ -26,7 +30,6 @@ const LISTENER_REGISTRARS = [
 
 /**
  * Creates the store, and resolves to it once the stored state has loaded.
- * Background work begins when `appStarted` is dispatched.
  *
  * @param {import('../services').Services} services
  */
@@ -66,5 +69,15 @@ export async function loadStore(services) {
   await new Promise(resolve => {
     persistor = persistStore(store, null, resolve);
   });
+  return store;
+}
+
+/** Loads the store and, unless loading failed, starts its background work. */
+export async function startStore(services) {
+  const store = await loadStore(services);
+  if (!selectLoadFailed(store.getState())) {
+    store.dispatch(appStarted());
+    store.dispatch(purgeDeletedTakes());
+  }
   return store;
 }

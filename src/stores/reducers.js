@@ -1,8 +1,16 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import account from './slices/account';
 import device from './slices/device';
+import mixHistory from './slices/mixHistory';
 import projects from './slices/projects';
 import settings from './slices/settings';
 import tracks from './slices/tracks';
 
-export default combineReducers({account, device, projects, settings, tracks});
+export default combineReducers({
+  account,
+  device,
+  mixHistory,
+  projects,
+  settings,
+  tracks,
+});

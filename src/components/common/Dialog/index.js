@@ -1,4 +1,4 @@
-import {ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {colors, opacities} from '../../../constants/theme';
 import AppText from '../AppText';
@@ -27,7 +27,6 @@ export default function Dialog({
   return (
     <Modal
       isVisible={isOpen}
-      avoidKeyboard
       animationIn="fadeIn"
       animationOut="fadeOut"
       animationInTiming={FADE_MS}
@@ -37,18 +36,23 @@ export default function Dialog({
       backdropOpacity={opacities.backdrop}
       onBackdropPress={closesOnBackdrop ? onClose : undefined}
       onBackButtonPress={onClose}>
-      <View style={styles.dialog} onAccessibilityEscape={onClose}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {message && <AppText color={colors.textSecondary}>{message}</AppText>}
-          {children}
-        </ScrollView>
-      </View>
+      {/* The modal's own avoidKeyboard has no effect on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View style={styles.dialog} onAccessibilityEscape={onClose}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message && (
+              <AppText color={colors.textSecondary}>{message}</AppText>
+            )}
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from '../../../constants/theme';
 
 export default StyleSheet.create({
+  container: {flex: 1, justifyContent: 'center', pointerEvents: 'box-none'},
   dialog: {
     width: '100%',
     maxWidth: 400,

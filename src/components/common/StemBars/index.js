@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {stemColors} from '../../../constants/theme';
 import styles from './style';
 
-const LOGO_LEVELS = [0.45, 0.78, 1, 0.67, 0.39];
+const LOGO_LEVELS = [0.42, 0.76, 1, 0.64, 0.36];
 const BAR_WIDTH_RATIO = 0.14;
 const GAP_RATIO = 0.09;
 

@@ -22,8 +22,8 @@ const selectReservedSplitCount = createSelector(
   projects =>
     projects.filter(
       ({splitMode, status}) =>
-        splitMode !== SplitMode.NONE &&
-        [ProjectStatus.DRAFT, ProjectStatus.UPLOADING].includes(status),
+        splitMode !== SplitMode.None &&
+        [ProjectStatus.Draft, ProjectStatus.Uploading].includes(status),
     ).length,
 );
 

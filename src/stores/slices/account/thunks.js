@@ -95,7 +95,7 @@ export const purchasePlan =
   plan =>
   async (dispatch, getState, {billing}) => {
     const outcome = await billing.purchase(plan);
-    if (outcome === PurchaseOutcome.PURCHASED) {
+    if (outcome === PurchaseOutcome.Purchased) {
       await dispatch(syncAccount());
     }
     return outcome;

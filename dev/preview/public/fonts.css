@@ -1,0 +1,16 @@
+@font-face {
+  font-family: BricolageGrotesque-Bold;
+  src: url(/fonts/BricolageGrotesque-Bold.ttf);
+}
+@font-face {
+  font-family: Inter-Regular;
+  src: url(/fonts/Inter-Regular.ttf);
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url(/fonts/Inter-SemiBold.ttf);
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url(/fonts/MaterialDesignIcons.ttf);
+}

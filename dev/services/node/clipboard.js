@@ -1,0 +1,4 @@
+export function createClipboard() {
+  const copiedTexts = [];
+  return {copiedTexts, copyText: text => copiedTexts.push(text)};
+}

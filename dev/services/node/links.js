@@ -1,0 +1,4 @@
+export function createLinks() {
+  const openedUrls = [];
+  return {openedUrls, openUrl: async url => openedUrls.push(url)};
+}

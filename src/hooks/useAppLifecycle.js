@@ -1,0 +1,43 @@
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {showToast} from '../components/common/ToastHost';
+import {useServices} from '../context/ServicesContext';
+import {syncAccount} from '../stores/slices/account/thunks';
+import {connectivityChanged, foregroundChanged} from '../stores/slices/device';
+import {selectSaveFailureCount} from '../stores/slices/device/selectors';
+
+/** Feeds the device's events to the store, and reports a failed save. */
+export function useAppLifecycle() {
+  const dispatch = useDispatch();
+  const {billing, network} = useServices();
+  const saveFailureCount = useSelector(selectSaveFailureCount);
+
+  useEffect(
+    () =>
+      network.subscribe(isOnline => dispatch(connectivityChanged(isOnline))),
+    [dispatch, network],
+  );
+
+  useEffect(
+    () => billing.subscribe(() => dispatch(syncAccount())),
+    [billing, dispatch],
+  );
+
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', appState =>
+      dispatch(foregroundChanged(appState !== 'background')),
+    );
+    return () => listener.remove();
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (saveFailureCount > 0) {
+      showToast({
+        tone: 'error',
+        title: "Your latest changes aren't saved",
+        message: 'Free up space on this phone, then make the change again.',
+      });
+    }
+  }, [saveFailureCount]);
+}

@@ -1,0 +1,85 @@
+import {saveState} from '../../dev/testing/saveState';
+import {seedState} from '../../dev/testing/seedState';
+import {setUpTestPhone} from '../../dev/testing/testPhone';
+import {getProjectDirectory, toAbsolutePath} from '../audio/files';
+import {STORAGE_KEY} from './persistence';
+import {discardUnreadableState} from './recovery';
+import {
+  selectLoadFailed,
+  selectSaveFailureCount,
+} from './slices/device/selectors';
+import {selectProjects} from './slices/projects/selectors';
+import {settingsChanged} from './slices/settings';
+import {selectInstallId} from './slices/settings/selectors';
+
+const phone = setUpTestPhone();
+
+test('projects load on the next launch', async () => {
+  await seedState(phone.services, {projects: [{title: 'Demo'}]});
+
+  const store = await phone.launchStore();
+
+  expect(selectProjects(store.getState())).toMatchObject([{title: 'Demo'}]);
+});
+
+test('the install ID of the first launch is kept', async () => {
+  const firstStore = await phone.launchStore();
+  await firstStore.dispatch(saveState());
+
+  const secondStore = await phone.launchStore();
+
+  expect(selectInstallId(secondStore.getState())).toBe(
+    selectInstallId(firstStore.getState()),
+  );
+});
+
+test('a failed save is counted', async () => {
+  const store = await phone.launchStore();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest
+    .spyOn(phone.services.storage, 'setItem')
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+
+  store.dispatch(settingsChanged({sampleRate: 48000}));
+  await store.dispatch(saveState());
+
+  expect(selectSaveFailureCount(store.getState())).toBe(1);
+});
+
+describe('when the stored state cannot be parsed', () => {
+  const TRUNCATED_STATE = '{"projects":"{\\"ids\\":[';
+  const hasProjectFiles = ({fileSystem}) =>
+    fileSystem.exists(toAbsolutePath(fileSystem, getProjectDirectory('demo')));
+  let store;
+
+  beforeEach(async () => {
+    await seedState(phone.services, {projects: [{id: 'demo'}]});
+    await phone.services.storage.setItem(STORAGE_KEY, TRUNCATED_STATE);
+    store = await phone.launchStore();
+  });
+
+  test('the failure is reported', () => {
+    expect(selectLoadFailed(store.getState())).toBe(true);
+  });
+
+  test('it is not overwritten', async () => {
+    store.dispatch(settingsChanged({sampleRate: 48000}));
+    await store.dispatch(saveState());
+
+    expect(await phone.services.storage.getItem(STORAGE_KEY)).toBe(
+      TRUNCATED_STATE,
+    );
+  });
+
+  test('project files are kept', async () => {
+    expect(await hasProjectFiles(phone.services)).toBe(true);
+  });
+
+  test('discarding it lets the next launch load', async () => {
+    await store.dispatch(discardUnreadableState());
+
+    const nextStore = await phone.launchStore();
+
+    expect(selectLoadFailed(nextStore.getState())).toBe(false);
+  });
+});
