@@ -1,6 +1,8 @@
+import {getProjectDirectory} from '../../../audio/files';
 import {DEFAULT_MIX_SETTINGS} from '../../../constants/mix';
 import {AudioType, ProjectStatus, SplitMode} from '../../../constants/project';
 import {createId} from '../../../utils/ids';
+import {getFileExtension} from '../../../utils/projects/titles';
 
 /**
  * @typedef {object} ProjectFields
@@ -24,6 +26,8 @@ import {createId} from '../../../utils/ids';
  *   job, so that an interrupted download finds the stems it has stored.
  * @property {number | null} estimatedRemainingMs The server's latest estimate.
  * @property {boolean} isRetrying A request of the split failed and is backing off.
+ * @property {boolean} isRestoringStems The split replaces the missing stem files
+ *   of a project that was ready. Device backups leave stems out.
  * @property {{bpm: ?number, key: ?object, hasBeats: boolean} | null} analysis
  */
 
@@ -49,20 +53,26 @@ export function isSplitting(project) {
   return SPLITTING_STATUSES.includes(project.status);
 }
 
+/** The user's file name never becomes part of a path; only its extension does. */
+export function getSourceFile(projectId, originalPath = '') {
+  const extension = getFileExtension(originalPath) || 'audio';
+  return `${getProjectDirectory(projectId)}/source.${extension}`;
+}
+
 /**
  * @param {Partial<Project>} fields
  * @returns {Project}
  */
-export function createProject(fields) {
+export function createProject({id = createId(), ...fields}) {
   const createdAt = new Date().toISOString();
   return {
-    id: createId(),
+    id,
     title: 'Untitled',
     createdAt,
     updatedAt: createdAt,
     durationMs: 0,
     sampleRate: 44100,
-    sourceFile: '',
+    sourceFile: getSourceFile(id),
     sourceSizeBytes: 0,
     splitMode: SplitMode.Full,
     audioType: AudioType.Music,
@@ -75,6 +85,7 @@ export function createProject(fields) {
     stemTrackIds: {},
     estimatedRemainingMs: null,
     isRetrying: false,
+    isRestoringStems: false,
     analysis: null,
     ...DEFAULT_MIX_SETTINGS,
     ...fields,

@@ -40,7 +40,7 @@ export default function EstimateDialog({audio, ...dialogProps}) {
   return (
     <ConfirmDialog
       title="This is a long one"
-      message="Keep the app open while it uploads. After that you can leave."
+      message="Keep the app open while it uploads. Then you can leave, and collect your stems within a day."
       confirmLabel="Continue"
       {...dialogProps}>
       <ProcessingTimeRow durationMs={audio.durationMs} />

@@ -1,9 +1,6 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
-import {readPreviewPeaks} from '../../../../audio/import';
 import {colors} from '../../../../constants/theme';
-import {useServices} from '../../../../context/ServicesContext';
-import {useAsyncResult} from '../../../../hooks/useAsyncResult';
 import {useLayoutWidth} from '../../../../hooks/useLayoutWidth';
 import {formatByteSize, formatDuration} from '../../../../utils/format';
 import {getFileExtension} from '../../../../utils/projects/titles';
@@ -12,33 +9,13 @@ import Card from '../../../common/Card';
 import IconButton from '../../../common/IconButton';
 import RenameDialog from '../../../common/RenameDialog';
 import RowText from '../../../common/RowText';
-import Waveform, {getBarCount} from '../../../common/Waveform';
+import PreviewWaveform from '../PreviewWaveform';
 import styles, {WAVEFORM_HEIGHT} from './style';
 
 const SOURCE_BADGES = {
   shared: {icon: 'share-variant', label: 'Shared from another app'},
   recording: {icon: 'microphone', label: 'Just recorded'},
 };
-
-/** Draws a flat line until the peaks are decoded, or if only the server can decode them. */
-function PreviewWaveform({path, width}) {
-  const services = useServices();
-  const barCount = getBarCount(width);
-  const {value: peaks} = useAsyncResult(
-    useCallback(
-      signal => readPreviewPeaks(services, {path, barCount, signal}),
-      [services, path, barCount],
-    ),
-  );
-  return (
-    <Waveform
-      levels={Array.from(peaks ?? new Uint8Array(barCount), peak => peak / 255)}
-      width={width}
-      height={WAVEFORM_HEIGHT}
-      color={peaks ? colors.accentSoft : colors.outline}
-    />
-  );
-}
 
 /**
  * @param {object} props
@@ -78,7 +55,13 @@ export default function FileCard({selection, audio, onRename}) {
         />
       </View>
       <View onLayout={handleLayout} style={styles.waveform}>
-        {width > 0 && <PreviewWaveform path={selection.path} width={width} />}
+        {width > 0 && (
+          <PreviewWaveform
+            path={selection.path}
+            width={width}
+            height={WAVEFORM_HEIGHT}
+          />
+        )}
       </View>
       <RenameDialog
         isOpen={isRenaming}

@@ -31,7 +31,7 @@ const AUDIO_TYPE_OPTIONS = [
   {
     value: AudioType.Music,
     label: 'Music',
-    hint: 'Parts the singer from the band.',
+    hint: 'Separates the singer from the band.',
   },
   {
     value: AudioType.Speech,
