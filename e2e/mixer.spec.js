@@ -137,6 +137,7 @@ test('the meter reports a mix above the limiter, which the output stays below', 
 });
 
 test('the other tracks play when one file is missing', async ({app, mixer}) => {
+  app.allowConsoleMessage(/Reported to diagnostics/);
   await mixer.launch({
     ...ENDLESS,
     tracks: [{stemType: 'vocals', isFileMissing: true}, {stemType: 'bass'}],

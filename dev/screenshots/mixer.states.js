@@ -146,7 +146,8 @@ test('take options', async ({app, mixer, capture}) => {
   await capture('mixer-take-timing-sheet');
 });
 
-test('missing file', async ({mixer, capture}) => {
+test('missing file', async ({app, mixer, capture}) => {
+  app.allowConsoleMessage(/Reported to diagnostics/);
   await mixer.launch({
     ...SONG,
     tracks: STEMS.map(stem => ({

@@ -7,6 +7,11 @@ import {cropCanvasToFile} from '../../utils/mixer/canvas';
 // the contrast between loud and quiet passages and keeps quiet stems visible.
 const CONTRAST_EXPONENT = 1.3;
 
+/** Replaces unreadable peaks with a flat line; the audio may still play. */
+const SILENT_READER = {
+  readBars: async ({barCount}) => new Uint8Array(barCount),
+};
+
 const convertPeakToLevel = peak => (peak / 255) ** CONTRAST_EXPONENT;
 
 /**
@@ -25,10 +30,10 @@ export function useWaveformDrawing(
   const [drawing, setDrawing] = useState(null);
 
   useEffect(() => {
-    openPeaksReader(fileSystem, filePath).then(
-      setReader,
-      diagnostics.reportError,
-    );
+    openPeaksReader(fileSystem, filePath).then(setReader, error => {
+      diagnostics.reportError(error);
+      setReader(SILENT_READER);
+    });
   }, [fileSystem, diagnostics, filePath]);
 
   useEffect(() => {

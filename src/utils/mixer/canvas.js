@@ -15,8 +15,8 @@ const MAX_DRIFT_RATIO = OVERSCAN_RATIO / 2;
 
 /** Bars lie on a grid that starts at 0, so they keep their heights in a scroll. */
 function createCanvas({startMs, endMs}, barMs, barPitch) {
-  const startIndex = Math.round(startMs / barMs);
-  const barCount = Math.max(Math.round(endMs / barMs) - startIndex, 1);
+  const startIndex = Math.floor(startMs / barMs);
+  const barCount = Math.max(Math.ceil(endMs / barMs) - startIndex, 1);
   return {
     startMs: startIndex * barMs,
     endMs: (startIndex + barCount) * barMs,

@@ -7,9 +7,11 @@ const CHARACTER_WIDTH = 8;
 const NAME_PADDING = 4;
 const READOUT_WIDTH = 38;
 const BUTTONS_WIDTH = 3 * sizes.touchTarget;
-const MIN_FADER_WIDTH = 76;
-const MIN_FADER_RATIO = 0.44;
 const PREFERRED_FADER_WIDTH = 96;
+/** The icon is dropped rather than truncating a name to less than this. */
+const MIN_TEXT_WIDTH = 88;
+/** The name's largest share of the width that it divides with the fader. */
+const MAX_NAME_RATIO = 0.58;
 
 const MIN_WAVEFORM_HEIGHT = 28;
 const MAX_WAVEFORM_HEIGHT = 132;
@@ -20,15 +22,20 @@ const MAX_ALWAYS_EXPANDED_COUNT = 2;
 
 function getColumnLayout(maxNameLength, width, fontScale) {
   const freeWidth = width - BUTTONS_WIDTH;
-  const textWidth = maxNameLength * CHARACTER_WIDTH * fontScale;
+  const textWidth = maxNameLength * CHARACTER_WIDTH * fontScale + NAME_PADDING;
   const nameWidth = Math.min(
-    ICON_WIDTH + textWidth + NAME_PADDING,
-    freeWidth - Math.max(MIN_FADER_WIDTH, freeWidth * MIN_FADER_RATIO),
+    ICON_WIDTH + textWidth,
+    freeWidth * MAX_NAME_RATIO,
   );
   const readoutWidth = READOUT_WIDTH * fontScale;
   const fitsReadout =
     freeWidth - nameWidth - readoutWidth >= PREFERRED_FADER_WIDTH;
-  return {nameWidth, readoutWidth: fitsReadout ? readoutWidth : 0};
+  return {
+    nameWidth,
+    hasIcon:
+      nameWidth >= ICON_WIDTH + Math.min(textWidth, MIN_TEXT_WIDTH * fontScale),
+    readoutWidth: fitsReadout ? readoutWidth : 0,
+  };
 }
 
 function getRowLayout(laneCount, height) {
@@ -48,7 +55,7 @@ function getRowLayout(laneCount, height) {
  * A `readoutWidth` of 0 moves the volume readout below the track name.
  *
  * @param {{laneCount: number, maxNameLength: number, width: number, height: number, fontScale: number}} options
- * @returns {{nameWidth: number, readoutWidth: number, waveformHeight: number, isAlwaysExpanded: boolean}}
+ * @returns {{nameWidth: number, hasIcon: boolean, readoutWidth: number, waveformHeight: number, isAlwaysExpanded: boolean}}
  */
 export function getLaneLayout({
   laneCount,

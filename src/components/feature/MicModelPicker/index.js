@@ -13,7 +13,8 @@ const OPTIONS = [
   {id: null, name: 'None', description: 'Your microphone, as it is'},
   ...MIC_MODELS,
 ];
-const CARD_WIDTH = 140;
+/** Part of a third card shows at 320 points, which signals that the list scrolls. */
+const CARD_WIDTH = 134;
 const MAX_CARD_SCALE = 1.4;
 
 /**

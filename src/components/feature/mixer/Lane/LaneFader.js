@@ -14,14 +14,12 @@ import {
 import {VOLUME_SCALE} from '../../../../utils/mixer/scales';
 import styles from './style';
 
-/** Lists the values that the lane shows nowhere else. */
+/** The volume if it has no column of its own, otherwise a hidden off-center pan. */
 function getCaption({track, volumeDb, layout, isExpanded}) {
-  return [
-    layout.readoutWidth === 0 && formatVolume(volumeDb),
-    !isExpanded && track.pan !== 0 && formatPan(track.pan),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  if (layout.readoutWidth === 0) {
+    return formatVolume(volumeDb);
+  }
+  return isExpanded || track.pan === 0 ? null : formatPan(track.pan);
 }
 
 /** The track's name, which selects it, followed by its fader and level. */
@@ -51,7 +49,9 @@ export default function LaneFader({
         onPress={onSelect}
         onLongPress={onOpenMenu}
         style={[styles.name, {width: layout.nameWidth}]}>
-        <Icon name={appearance.icon} size={19} color={appearance.color} />
+        {layout.hasIcon && (
+          <Icon name={appearance.icon} size={19} color={appearance.color} />
+        )}
         <View style={styles.nameText}>
           <AppText
             variant="captionStrong"
@@ -59,7 +59,7 @@ export default function LaneFader({
             style={styles.nameLabel}>
             {track.name}
           </AppText>
-          {caption !== '' && (
+          {caption && (
             <AppText
               variant="small"
               color={colors.textSecondary}

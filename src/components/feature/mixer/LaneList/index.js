@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {GestureDetector, ScrollView} from 'react-native-gesture-handler';
 import {isTrackAudible} from '../../../../audio/graph/trackSettings';
@@ -34,6 +34,7 @@ export default function LaneList({
 }) {
   const listRef = useRef(null);
   const [height, setHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const layout = useLaneLayout(
     tracks,
     timeline.width,
@@ -41,11 +42,13 @@ export default function LaneList({
   );
 
   // A new take is the last lane, which may be below the visible ones.
-  function revealLastLane() {
-    if (selectedTrack === tracks.at(-1) && tracks.length > 1) {
+  const isLastLaneSelected =
+    tracks.length > 1 && selectedTrack === tracks.at(-1);
+  useEffect(() => {
+    if (isLastLaneSelected) {
       listRef.current.scrollToEnd();
     }
-  }
+  }, [isLastLaneSelected, contentHeight]);
 
   return (
     <GestureDetector gesture={createZoomPinch(timeline)} touchAction="pan-y">
@@ -54,7 +57,7 @@ export default function LaneList({
         <ScrollView
           ref={listRef}
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
-          onContentSizeChange={revealLastLane}
+          onContentSizeChange={(_, nextHeight) => setContentHeight(nextHeight)}
           indicatorStyle="white">
           {tracks.map(track => (
             <Lane

@@ -64,6 +64,7 @@ export default function LaneWaveform({
           )}
           <Playhead
             timeline={timeline}
+            isHiddenAtStart
             style={[
               styles.playhead,
               {backgroundColor: withOpacity(laneColor, UNPLAYED_SHADE_OPACITY)},

@@ -47,7 +47,7 @@ export default function TempoSource({project, editor}) {
       />
       <SheetNote>
         {isFollowing
-          ? 'The click follows the song, even where it drifts.'
+          ? 'The click follows the song, even if it drifts.'
           : 'The click keeps a fixed tempo from 0:00.'}
       </SheetNote>
     </>

@@ -13,7 +13,13 @@ import {
 } from '../../../../stores/slices/mixHistory/thunks';
 import styles from './style';
 
-function HistoryButton({projectId, icon, label, selectStep, createAction}) {
+function HistoryButton({
+  projectId,
+  label,
+  selectStep,
+  createAction,
+  ...buttonProps
+}) {
   const dispatch = useDispatch();
   const step = useSelector(state => selectStep(state, projectId));
 
@@ -24,7 +30,7 @@ function HistoryButton({projectId, icon, label, selectStep, createAction}) {
 
   return (
     <IconButton
-      icon={icon}
+      {...buttonProps}
       label={label}
       accessibilityHint={step?.label}
       size={22}
@@ -46,6 +52,7 @@ export default function MixerHeader({project, isNarrow, onExport}) {
           label="Undo"
           selectStep={selectUndoStep}
           createAction={undoMixEdit}
+          style={styles.undo}
         />
         <HistoryButton
           projectId={project.id}

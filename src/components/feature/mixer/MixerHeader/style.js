@@ -8,5 +8,6 @@ export default StyleSheet.create({
     marginLeft: -spacing.md,
     marginRight: -spacing.xs,
   },
+  undo: {paddingLeft: spacing.lg},
   narrowExport: {marginRight: -spacing.sm},
 });

@@ -22,7 +22,7 @@ export default function PracticeSheet({project, editor, isOpen, onClose}) {
     <Sheet isOpen={isOpen} onClose={onClose}>
       <SheetHeader
         icon="speedometer"
-        title="Speed and pitch"
+        title="Practice"
         onReset={() =>
           editor.editSettings('Speed and pitch', {speed: 1, pitchSemitones: 0})
         }
@@ -51,7 +51,7 @@ export default function PracticeSheet({project, editor, isOpen, onClose}) {
         }
       />
       <SheetNote>
-        For practice only. Recording and export use the original speed and key.
+        Recording and export use the original speed and key.
       </SheetNote>
     </Sheet>
   );
