@@ -8,12 +8,14 @@ import {readFloatBlocks, viewBytes} from './pcm.js';
 
 /**
  * Downmixes surround with the normalised default matrix, then copies mono to
- * both channels at unity; `-ac 2` alone would attenuate mono by 3 dB.
+ * both channels at unity; `-ac 2` alone would attenuate mono by 3 dB. `<`
+ * normalises the gains of the channels present, so the opposite side counts
+ * only in a mono file that labels its channel left or right.
  */
 const STEREO_FILTER = [
   'aresample=rematrix_maxval=1',
-  'aformat=sample_fmts=flt:channel_layouts=mono|stereo',
-  'pan=stereo|FL=FL+FC|FR=FR+FC',
+  'aformat=sample_fmts=flt:channel_layouts=mono|FL|FR|stereo',
+  'pan=stereo|FL<1e30*FL+FC+FR|FR<1e30*FR+FC+FL',
 ].join(',');
 
 /** Float files can hold NaN and infinity, which would spread through a model. */

@@ -7,6 +7,9 @@ import {CHANNEL_COUNT} from './pcm.js';
 const STALL_TIMEOUT_MS = 60_000;
 const MAX_STDERR_LENGTH = 2000;
 
+/** The program could not run, as with a missing shared library. */
+const LOADER_EXIT_CODES = [126, 127];
+
 /**
  * Demuxers that read only their own file; playlist formats are absent on
  * purpose. AAC, Ogg and Matroska streams often arrive named .m4a or .mp3.
@@ -16,12 +19,13 @@ const ALLOWED_FORMATS = 'mov,mp3,wav,w64,aiff,flac,caf,aac,ogg,matroska';
 export class FfmpegExitError extends Error {
   name = 'FfmpegExitError';
 
-  /** `exitCode` is null when a signal ended the process. */
   constructor({exitCode, signalName, stderr}) {
     super(
       `ffmpeg ended with ${signalName ?? `exitCode=${exitCode}`}: ${stderr}`,
     );
-    this.exitCode = exitCode;
+    /** True when the machine is at fault, whatever the input was. */
+    this.isSystemFault =
+      exitCode === null || LOADER_EXIT_CODES.includes(exitCode);
     if (stderr.includes('No space left on device')) {
       this.code = 'ENOSPC';
     }

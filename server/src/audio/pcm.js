@@ -36,6 +36,15 @@ export function concatenateSamples(parts) {
   return samples;
 }
 
+/** Reads a finite stream of blocks into one array. */
+export async function collectBlocks(blocks) {
+  const parts = [];
+  for await (const block of blocks) {
+    parts.push(block);
+  }
+  return concatenateSamples(parts);
+}
+
 /** Returns the largest absolute value in `samples`. */
 export function measurePeak(samples) {
   let peak = 0;

@@ -55,7 +55,7 @@ async function measureDurationMs(path, signal) {
       ? decodedMs
       : Math.max(decodedMs, demuxedMs);
   } catch (error) {
-    if (error instanceof FfmpegExitError && error.exitCode !== null) {
+    if (error instanceof FfmpegExitError && !error.isSystemFault) {
       throw new UnreadableAudioError(`ffmpeg cannot read path=${path}`, {
         cause: error,
       });

@@ -1,5 +1,6 @@
 import {mkdir, stat} from 'node:fs/promises';
 import {join} from 'node:path';
+import {analyzeFeatures} from '../analysis/index.js';
 import {decodeAudio, resampleAudio} from '../audio/decoder.js';
 import {readFloatBlocks} from '../audio/pcm.js';
 import {openStemWriter} from '../audio/stemWriter.js';
@@ -94,11 +95,11 @@ async function describeStem(stem, directory) {
  * @returns {Promise<{
  *   stems: {type: string, fileName: string, peaksFileName: string,
  *     sizeBytes: number, sha256: string}[],
- *   analysis: object | null,
+ *   analysis: import('../analysis/index.js').Analysis | null,
  * }>}
  */
 export async function assembleStems(request) {
-  const {rangeDirectories, mode, outputDirectory} = request;
+  const {rangeDirectories, mode, audioType, outputDirectory} = request;
   const summaries = await Promise.all(rangeDirectories.map(readRangeSummary));
   const stems = [
     ...summaries[0].estimatedTypes,
@@ -114,6 +115,9 @@ export async function assembleStems(request) {
     stems: await Promise.all(
       stems.map(stem => describeStem(stem, outputDirectory)),
     ),
-    analysis: null,
+    analysis:
+      audioType === 'speech'
+        ? null
+        : analyzeFeatures(summaries.map(summary => summary.features)),
   };
 }

@@ -1,19 +1,13 @@
 import {availableParallelism, totalmem} from 'node:os';
 import {join} from 'node:path';
-import {cleanEnv, makeValidator, str} from 'envalid';
+import {cleanEnv, str} from 'envalid';
+import {positiveInteger} from '../config.js';
 import {BUNDLED_MANIFEST_PATH} from './model/manifest.js';
 
 const MIB = 1024 * 1024;
 
 /** Leaves room for the page cache, and for an API on the same machine. */
 const DEFAULT_MEMORY_SHARE = 0.5;
-
-const positiveInteger = makeValidator(text => {
-  if (!/^[1-9]\d*$/.test(text)) {
-    throw new Error(`Expected a positive integer, got "${text}"`);
-  }
-  return Number(text);
-});
 
 function getDefaultMemoryBudgetMib() {
   const limitBytes = Math.min(

@@ -1,7 +1,13 @@
 import {INT16_FULL_SCALE} from '../audio/pcm.js';
 
+const MIN_INT16 = -INT16_FULL_SCALE;
+const MAX_INT16 = INT16_FULL_SCALE - 1;
+
 function clampToInt16(value) {
-  return Math.max(-INT16_FULL_SCALE, Math.min(INT16_FULL_SCALE - 1, value));
+  if (value < MIN_INT16) {
+    return MIN_INT16;
+  }
+  return value > MAX_INT16 ? MAX_INT16 : value;
 }
 
 /** Adds `excess` to sample `index`, in the stems with the most headroom. */
@@ -17,6 +23,40 @@ function distributeExcess(stems, index, excess) {
   }
 }
 
+function roundSamples(samples, scale) {
+  const rounded = new Int32Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
+    // Math.round branches, which makes it several times slower on audio.
+    rounded[index] = Math.floor(samples[index] * scale + 0.5);
+  }
+  return rounded;
+}
+
+/** Returns `estimate` in 16 bits, and subtracts that from `remainder`. */
+function quantizeEstimate(remainder, estimate, scale) {
+  const rounded = roundSamples(estimate.subarray(0, remainder.length), scale);
+  const stem = new Int16Array(remainder.length);
+  for (let index = 0; index < rounded.length; index++) {
+    const sample = clampToInt16(rounded[index]);
+    stem[index] = sample;
+    remainder[index] -= sample;
+  }
+  return stem;
+}
+
+/** Returns `remainder` in 16 bits, and adds what does not fit to `stems`. */
+function quantizeResidual(remainder, stems) {
+  const residual = new Int16Array(remainder.length);
+  for (let index = 0; index < remainder.length; index++) {
+    const sample = clampToInt16(remainder[index]);
+    residual[index] = sample;
+    if (sample !== remainder[index]) {
+      distributeExcess(stems, index, remainder[index] - sample);
+    }
+  }
+  return residual;
+}
+
 /**
  * Rounds a block of stems to 16 bits so that they sum exactly to the rounded
  * source. Where a stem would pass full scale, the excess of that sample moves
@@ -30,27 +70,9 @@ function distributeExcess(stems, index, excess) {
  */
 export function quantizeStems(source, estimates, gain) {
   const scale = gain * INT16_FULL_SCALE;
-  const remainder = new Int32Array(source.length);
-  for (let index = 0; index < source.length; index++) {
-    remainder[index] = Math.floor(source[index] * scale + 0.5);
-  }
-
-  const stems = estimates.map(estimate => {
-    const stem = new Int16Array(source.length);
-    const length = Math.min(source.length, estimate.length);
-    for (let index = 0; index < length; index++) {
-      stem[index] = clampToInt16(Math.floor(estimate[index] * scale + 0.5));
-      remainder[index] -= stem[index];
-    }
-    return stem;
-  });
-
-  const residual = new Int16Array(source.length);
-  for (let index = 0; index < source.length; index++) {
-    residual[index] = clampToInt16(remainder[index]);
-    if (residual[index] !== remainder[index]) {
-      distributeExcess(stems, index, remainder[index] - residual[index]);
-    }
-  }
-  return [...stems, residual];
+  const remainder = roundSamples(source, scale);
+  const stems = estimates.map(estimate =>
+    quantizeEstimate(remainder, estimate, scale),
+  );
+  return [...stems, quantizeResidual(remainder, stems)];
 }

@@ -46,7 +46,8 @@ async function separateSegments(pool, inputs, {signal, onProgress}) {
 async function separateRange(pool, model, request) {
   const {mixturePath, range, mode, audioType, outputDirectory} = request;
   const segments = planRangeSegments(range, await prepareMixture(request));
-  const types = STEM_TYPES_BY_MODE[mode].estimated.filter(type =>
+  // The analysis needs the drums and the bass in either mode.
+  const types = STEM_TYPES_BY_MODE.full.estimated.filter(type =>
     model.manifest.stems.includes(type),
   );
   const inputs = segments.map((segment, index) => ({

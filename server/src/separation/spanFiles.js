@@ -11,12 +11,9 @@ import {joinSpans} from './overlapAdd.js';
 const getStemPath = (directory, type) => join(directory, `${type}.f32`);
 const getSummaryPath = directory => join(directory, 'summary.v8');
 
-/** @param {Record<string, Float32Array>} stems Samples by stem type. */
-export async function writeStems(directory, stems) {
+export async function writeStem(directory, type, samples) {
   await mkdir(directory, {recursive: true});
-  for (const [type, samples] of Object.entries(stems)) {
-    await writeFile(getStemPath(directory, type), samples);
-  }
+  await writeFile(getStemPath(directory, type), samples);
 }
 
 async function* readSpans(directories, type) {
@@ -36,7 +33,7 @@ export function readJoinedStem(directories, type) {
  * @typedef {object} RangeSummary
  * @property {string[]} estimatedTypes The stems stored in the directory.
  * @property {number} mixturePeak
- * @property {unknown} features Input to the tempo and key analysis.
+ * @property {import('../analysis/index.js').RangeFeatures} [features] For music.
  */
 
 /** @param {RangeSummary} summary */

@@ -9,6 +9,12 @@ import {
 
 const BLOCK_INDEXES = [0, 1];
 
+/** The fast kernels need whole vectors of input channels: 16 with AVX-512. */
+const VECTOR_CHANNEL_COUNT = 16;
+
+const roundUpToVector = channelCount =>
+  Math.ceil(channelCount / VECTOR_CHANNEL_COUNT) * VECTOR_CHANNEL_COUNT;
+
 /** Returns an orthonormal basis of a constant column followed by `columns`. */
 function computeBasis(columns) {
   const ones = new Array(columns.rows).fill(1);
@@ -26,8 +32,13 @@ function computeBasis(columns) {
  *   before and after a norm without parameters.
  */
 function factorExpansion({weights, bias, attributes}, {scale, shift}) {
-  const wideBasis = computeBasis(weights.clone().addColumn(bias));
-  const {rows: wideCount, columns: narrowCount} = wideBasis;
+  const wideCount = weights.rows;
+  const narrowCount = roundUpToVector(weights.columns + 2);
+  const wideBasis = computeBasis(
+    Matrix.zeros(wideCount, narrowCount - 1)
+      .setSubMatrix(weights, 0, 0)
+      .setColumn(weights.columns, bias),
+  );
   const narrowBasis = computeBasis(Matrix.eye(narrowCount, narrowCount - 1));
   const rotation = wideBasis.mmul(narrowBasis.transpose());
   const gain = Math.sqrt(wideCount / narrowCount);

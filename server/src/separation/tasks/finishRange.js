@@ -1,34 +1,62 @@
 import {rm} from 'node:fs/promises';
-import {concatenateSamples, measurePeak} from '../../audio/pcm.js';
+import {extractRangeFeatures} from '../../analysis/index.js';
+import {
+  collectBlocks,
+  deinterleave,
+  interleave,
+  measurePeak,
+} from '../../audio/pcm.js';
 import {readMixture} from '../mixture.js';
-import {readJoinedStem, writeRangeSummary, writeStems} from '../spanFiles.js';
+import {readJoinedStem, writeRangeSummary, writeStem} from '../spanFiles.js';
+import {STEM_TYPES_BY_MODE} from '../stemTypes.js';
 
-async function joinSegments(segmentDirectories, types) {
-  const stems = {};
-  for (const type of types) {
-    const parts = [];
-    for await (const part of readJoinedStem(segmentDirectories, type)) {
-      parts.push(part);
+function computeOther({mixture, vocals, drums, bass}) {
+  return mixture.map((channel, side) => {
+    const other = channel.slice();
+    for (const stem of [vocals[side], drums[side], bass[side]]) {
+      for (let frame = 0; frame < other.length; frame++) {
+        other[frame] -= stem[frame];
+      }
     }
-    stems[type] = concatenateSamples(parts);
-  }
-  return stems;
+    return other;
+  });
 }
 
-/** Replaces a range's separated segments with its stems and summary. */
-export async function finishRange({
-  mixturePath,
-  span,
-  segmentDirectories,
-  types,
-  outputDirectory,
-}) {
-  const mixture = await readMixture(mixturePath, span);
-  const stems = await joinSegments(segmentDirectories, types);
-  await writeStems(outputDirectory, stems);
+async function refineMusic(signals, {span}) {
+  const stems = {...signals, other: computeOther(signals)};
+  const features = extractRangeFeatures({stems, startFrame: span.startFrame});
+  return {stems, features};
+}
+
+/** Returns left and right channels of the mixture and of the model's stems. */
+async function readSignals({mixturePath, span, segmentDirectories, types}) {
+  const signals = {mixture: deinterleave(await readMixture(mixturePath, span))};
+  for (const type of types) {
+    const parts = readJoinedStem(segmentDirectories, type);
+    signals[type] = deinterleave(await collectBlocks(parts));
+  }
+  return signals;
+}
+
+/**
+ * Joins a range's segments, runs the stages that need a long context, and
+ * replaces the segments with the range's stems and summary.
+ */
+export async function finishRange(request) {
+  const {segmentDirectories, mode, outputDirectory} = request;
+  const signals = await readSignals(request);
+  const {stems, features} = await refineMusic(signals, request);
+  const estimatedTypes = STEM_TYPES_BY_MODE[mode].estimated.filter(
+    type => stems[type],
+  );
+  for (const type of estimatedTypes) {
+    await writeStem(outputDirectory, type, interleave(stems[type]));
+  }
+  const mixturePeak = Math.max(...signals.mixture.map(measurePeak));
   await writeRangeSummary(outputDirectory, {
-    estimatedTypes: types,
-    mixturePeak: measurePeak(mixture),
+    estimatedTypes,
+    mixturePeak,
+    features,
   });
   for (const directory of segmentDirectories) {
     await rm(directory, {recursive: true});

@@ -2,7 +2,7 @@ import {CHANNEL_COUNT} from '../../audio/pcm.js';
 import {readMixture} from '../mixture.js';
 import {createSession, estimateStems} from '../model/inference.js';
 import {SEGMENT_FRAME_COUNT} from '../segments.js';
-import {writeStems} from '../spanFiles.js';
+import {writeStem} from '../spanFiles.js';
 
 /** A pool process serves one model for its whole life. */
 let session;
@@ -31,10 +31,11 @@ export async function separateSegment({
   const estimates = await estimateStems({session, manifest, samples, types});
   const start = margin * CHANNEL_COUNT;
   const end = start + segment.frameCount * CHANNEL_COUNT;
-  await writeStems(
-    outputDirectory,
-    Object.fromEntries(
-      types.map((type, index) => [type, estimates[index].subarray(start, end)]),
-    ),
-  );
+  for (const [index, type] of types.entries()) {
+    await writeStem(
+      outputDirectory,
+      type,
+      estimates[index].subarray(start, end),
+    );
+  }
 }
