@@ -22,6 +22,8 @@ module.exports = {
       displayName: 'screens',
       testMatch: ['<rootDir>/src/{components,hooks,screens}/**/*.test.js'],
       preset: '@react-native/jest-preset',
+      // Node's export conditions, which the HTTP fake and axios need here.
+      testEnvironment: 'node',
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['./dev/testing/setUpScreenTests.js'],

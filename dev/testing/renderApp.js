@@ -20,5 +20,6 @@ export async function pressButton(name) {
 
 export async function openMenuItem(name) {
   await pressButton('Open menu');
-  await pressButton(name);
+  // The drawer reveals itself through animated props, which Jest does not apply.
+  fireEvent.press(screen.getByLabelText(name, {includeHiddenElements: true}));
 }

@@ -7,3 +7,8 @@ jest.mock(
 
 // Screens wait on real files and HTTP, which take over 1 s on a loaded machine.
 require('@testing-library/react-native').configure({asyncUtilTimeout: 30_000});
+
+// The store updates screens from real I/O, at times that act() cannot wrap.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -68,7 +68,7 @@ export default function SettingsScreen() {
         <ChoiceCard
           icon="sine-wave"
           title="Sample rate"
-          description="For exports and new projects. Video uses 48 kHz."
+          description="For exports and new projects."
           options={SAMPLE_RATE_OPTIONS}
           value={sampleRate}
           onChange={createSetter('sampleRate')}

@@ -1,4 +1,3 @@
-import {useDrawerStatus} from '@react-navigation/drawer';
 import {View} from 'react-native';
 import {colors} from '../../../../constants/theme';
 import {useServices} from '../../../../context/ServicesContext';
@@ -15,7 +14,6 @@ import styles from './style';
 /** @param {{navigation: object}} props The drawer's navigation object. */
 export default function SideMenu({navigation}) {
   const {appInfo} = useServices();
-  const isClosed = useDrawerStatus() === 'closed';
 
   function openScreen(routeName) {
     navigation.closeDrawer();
@@ -23,7 +21,7 @@ export default function SideMenu({navigation}) {
   }
 
   return (
-    <View aria-hidden={isClosed} style={styles.menu}>
+    <View style={styles.menu}>
       <Screen>
         <ScreenBody
           footer={
