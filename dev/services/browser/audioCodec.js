@@ -36,6 +36,13 @@ async function decodeFile(options) {
   return buffer.numberOfChannels > 2 ? downmixToStereo(buffer) : buffer;
 }
 
+/** Inverts Chromium's scaling, which maps both 32,767 and -32,768 to full scale. */
+function quantizeSample(sample) {
+  return sample > 0
+    ? Math.round(Math.min(sample, 1) * 32_767)
+    : Math.round(Math.max(sample, -1) * 32_768);
+}
+
 /** @returns {import('../decodedAudio').DecodedAudio} */
 function toDecodedAudio(buffer) {
   const channelCount = buffer.numberOfChannels;
@@ -47,10 +54,7 @@ function toDecodedAudio(buffer) {
         .getChannelData(channel)
         .subarray(startFrame, endFrame);
       for (let frame = 0; frame < data.length; frame++) {
-        samples[frame * channelCount + channel] = Math.max(
-          -32_768,
-          Math.min(Math.round(data[frame] * 32_768), 32_767),
-        );
+        samples[frame * channelCount + channel] = quantizeSample(data[frame]);
       }
     }
     return samples;

@@ -1,5 +1,4 @@
-import uuid from 'react-native-uuid';
-
+import {createId} from '../../utils/ids';
 import {detectContainer} from './container';
 
 // Formats that a platform may decode although `detectContainer` does not know
@@ -16,7 +15,7 @@ export const getStagingDirectory = fileSystem =>
 export async function createStagingPath(fileSystem, extension) {
   const directory = getStagingDirectory(fileSystem);
   await fileSystem.makeDirectory(directory);
-  return `${directory}/${uuid.v4()}.${extension}`;
+  return `${directory}/${createId()}.${extension}`;
 }
 
 /**
