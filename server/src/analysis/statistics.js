@@ -31,6 +31,9 @@ export function addArrays(arrays) {
   return sums;
 }
 
+export const subtractArrays = (first, second) =>
+  first.map((value, index) => value - second[index]);
+
 /**
  * Averages each value with `radius` neighbours on both sides. The radius
  * shrinks towards the ends, so a straight line stays unchanged.

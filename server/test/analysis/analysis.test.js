@@ -7,7 +7,7 @@ import {
 import {concatenateSamples} from '../../src/audio/pcm.js';
 import {planRangeSegments} from '../../src/separation/ranges.js';
 import {mergeSpans, MODEL_SAMPLE_RATE} from '../../src/separation/segments.js';
-import {readSpeech} from '../support/speech.js';
+import {applyGain, readSpeech} from '../support/speech.js';
 import {assertBeatTimes, createBeatTimesMs} from './beatTimes.js';
 import {renderCadence, renderChord} from './chords.js';
 
@@ -30,8 +30,6 @@ function renderDrums() {
 
 const drums = renderDrums();
 const chords = concatenateSamples(Array(6).fill(renderCadence(KEY)));
-
-const applyGain = (samples, gain) => samples.map(sample => gain * sample);
 
 /** Analyses mono stems as `rangeCount` overlapping ranges. Absent stems are silent. */
 function analyzeStems(monoStems, rangeCount = 1) {

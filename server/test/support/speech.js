@@ -4,7 +4,15 @@ import {readSamples} from './audio.js';
 
 export const SPEECH_PATH = join(import.meta.dirname, '../fixtures/speech.flac');
 
-/** Returns 7 s of clean mono speech at the model's sample rate. */
+/** Returns 7 s of clean mono speech at the model's sample rate, without its DC offset. */
 export function readSpeech() {
-  return readSamples(SPEECH_PATH, ['-ar', `${MODEL_SAMPLE_RATE}`]);
+  return readSamples(SPEECH_PATH, [
+    '-af',
+    'highpass=f=40',
+    '-ar',
+    `${MODEL_SAMPLE_RATE}`,
+  ]);
 }
+
+export const applyGain = (samples, gain) =>
+  samples.map(sample => gain * sample);
