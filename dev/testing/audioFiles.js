@@ -1,4 +1,18 @@
+/* eslint-env jest */
+import {createAudioCodec} from '../services/node/audioCodec';
 import {runFfmpeg} from '../services/node/ffmpeg';
+import {createFileSystem} from '../services/node/fileSystem';
+
+/** Returns an object that holds a new fileSystem and audioCodec in each test. */
+export function setUpImportServices() {
+  const services = {};
+  beforeEach(() => {
+    services.fileSystem = createFileSystem();
+    services.audioCodec = createAudioCodec(services.fileSystem);
+  });
+  afterEach(() => services.fileSystem.dispose());
+  return services;
+}
 
 /**
  * Encodes one second of a 440 Hz tone at half of full scale, in the left channel

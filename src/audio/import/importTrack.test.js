@@ -1,6 +1,8 @@
-import {createAudioCodec} from '../../../dev/services/node/audioCodec';
-import {createFileSystem} from '../../../dev/services/node/fileSystem';
-import {createToneFile, decodeSamples} from '../../../dev/testing/audioFiles';
+import {
+  createToneFile,
+  decodeSamples,
+  setUpImportServices,
+} from '../../../dev/testing/audioFiles';
 import {encodePeak, openPcmReader, toAbsolutePath} from '../files';
 import {
   getStagingDirectory,
@@ -11,15 +13,7 @@ import {
 
 const FILE_PATH = 'projects/a/track.wav';
 
-let fileSystem;
-let services;
-
-beforeEach(() => {
-  fileSystem = createFileSystem();
-  services = {fileSystem, audioCodec: createAudioCodec(fileSystem)};
-});
-
-afterEach(() => fileSystem.dispose());
+const services = setUpImportServices();
 
 const importFile = (sourcePath, options) =>
   importTrack(services, {
@@ -30,13 +24,15 @@ const importFile = (sourcePath, options) =>
   });
 
 const importTone = options =>
-  importFile(createToneFile(fileSystem, 'a.wav'), options);
+  importFile(createToneFile(services.fileSystem, 'a.wav'), options);
 
 const listProjectFiles = () =>
-  fileSystem.listDirectory(toAbsolutePath(fileSystem, 'projects/a'));
+  services.fileSystem.listDirectory(
+    toAbsolutePath(services.fileSystem, 'projects/a'),
+  );
 
 async function readTrackSamples() {
-  const reader = await openPcmReader(fileSystem, FILE_PATH);
+  const reader = await openPcmReader(services.fileSystem, FILE_PATH);
   return decodeSamples(await reader.readFrames(0, reader.frameCount));
 }
 
@@ -44,7 +40,7 @@ describe('importTrack', () => {
   test.each(['m4a', 'mp3', 'wav', 'aif', 'flac', 'caf'])(
     'keeps the level and the channels of a %s file',
     async extension => {
-      await importFile(createToneFile(fileSystem, `a.${extension}`));
+      await importFile(createToneFile(services.fileSystem, `a.${extension}`));
       // Frame 22,075 is a crest of the tone.
       const [left, right] = (await readTrackSamples()).slice(2 * 22_075);
       expect(left / 32_768).toBeCloseTo(0.5, 1);
@@ -88,28 +84,33 @@ describe('importTrack', () => {
   });
 
   test('leaves no file when the disk fills up', async () => {
-    fileSystem.simulateFreeBytes(1000);
+    services.fileSystem.simulateFreeBytes(1000);
     await expect(importTone()).rejects.toThrow('ENOSPC');
     expect(await listProjectFiles()).toEqual([]);
   });
 
   test('distinguishes a codec that the device lacks', async () => {
-    const path = createToneFile(fileSystem, 'a.caf', '-c:a', 'alac');
+    const path = createToneFile(services.fileSystem, 'a.caf', '-c:a', 'alac');
     await expect(importFile(path)).rejects.toThrow(UnsupportedCodecError);
   });
 });
 
 describe('readPreviewPeaks', () => {
   test('returns the peak of each bar', async () => {
-    const path = createToneFile(fileSystem, 'a.flac', '-af', 'apad=pad_dur=1');
+    const path = createToneFile(
+      services.fileSystem,
+      'a.flac',
+      '-af',
+      'apad=pad_dur=1',
+    );
     const bars = await readPreviewPeaks(services, {path, barCount: 4});
     expect([...bars]).toEqual([encodePeak(0.5), encodePeak(0.5), 0, 0]);
   });
 
   test('leaves no file', async () => {
-    const path = createToneFile(fileSystem, 'a.wav');
+    const path = createToneFile(services.fileSystem, 'a.wav');
     await readPreviewPeaks(services, {path, barCount: 4});
-    const directory = getStagingDirectory(fileSystem);
-    expect(await fileSystem.listDirectory(directory)).toEqual([]);
+    const directory = getStagingDirectory(services.fileSystem);
+    expect(await services.fileSystem.listDirectory(directory)).toEqual([]);
   });
 });

@@ -1,19 +1,12 @@
 import {truncateSync, writeFileSync} from 'node:fs';
 
-import {createAudioCodec} from '../../../dev/services/node/audioCodec';
-import {createFileSystem} from '../../../dev/services/node/fileSystem';
-import {createToneFile} from '../../../dev/testing/audioFiles';
+import {
+  createToneFile,
+  setUpImportServices,
+} from '../../../dev/testing/audioFiles';
 import {inspectAudio, UnreadableAudioError} from '.';
 
-let fileSystem;
-let services;
-
-beforeEach(() => {
-  fileSystem = createFileSystem();
-  services = {fileSystem, audioCodec: createAudioCodec(fileSystem)};
-});
-
-afterEach(() => fileSystem.dispose());
+const services = setUpImportServices();
 
 describe.each([
   ['wav', 'u8 s16le s24le s32le f32le f64le alaw mulaw'],
@@ -22,7 +15,12 @@ describe.each([
 ])('a PCM %s file', (container, encodings) => {
   test.each(encodings.split(' '))('has its %s layout read', async encoding => {
     const codec = `pcm_${encoding}`;
-    const path = createToneFile(fileSystem, `a.${container}`, '-c:a', codec);
+    const path = createToneFile(
+      services.fileSystem,
+      `a.${container}`,
+      '-c:a',
+      codec,
+    );
     const {pcmLayout, sizeBytes} = await inspectAudio(services, path);
     expect(pcmLayout).toMatchObject({
       encoding,
@@ -35,7 +33,7 @@ describe.each([
 });
 
 test('reads the duration of an RF64 file', async () => {
-  const path = createToneFile(fileSystem, 'a.wav', '-rf64', 'always');
+  const path = createToneFile(services.fileSystem, 'a.wav', '-rf64', 'always');
   expect((await inspectAudio(services, path)).durationMs).toBe(1000);
 });
 
@@ -44,7 +42,7 @@ test.each([
   ['a.caf', 'adpcm_ima_qt'],
   ['a.aiff', 'adpcm_ima_qt'],
 ])('knows the duration of an undecodable %s in %s', async (name, codec) => {
-  const path = createToneFile(fileSystem, name, '-c:a', codec);
+  const path = createToneFile(services.fileSystem, name, '-c:a', codec);
   const {durationMs, isDecodable} = await inspectAudio(services, path);
   expect(isDecodable).toBe(false);
   expect(durationMs / 1000).toBeCloseTo(1, 1);
@@ -52,13 +50,13 @@ test.each([
 
 describe.each(['a.wav', 'a.aiff', 'a.caf'])('a truncated %s', name => {
   test('has the duration of its remaining samples', async () => {
-    const path = createToneFile(fileSystem, name);
-    truncateSync(path, (await fileSystem.getSize(path)) - 22_050 * 4);
+    const path = createToneFile(services.fileSystem, name);
+    truncateSync(path, (await services.fileSystem.getSize(path)) - 22_050 * 4);
     expect((await inspectAudio(services, path)).durationMs).toBe(500);
   });
 
   test('is unreadable if the header is cut', async () => {
-    const path = createToneFile(fileSystem, name);
+    const path = createToneFile(services.fileSystem, name);
     truncateSync(path, 30);
     await expect(inspectAudio(services, path)).rejects.toThrow(
       UnreadableAudioError,
@@ -71,7 +69,7 @@ test.each([
   ['text.mp3', 'These are lyrics, not audio.'],
   ['zeros.wav', Buffer.alloc(10_000)],
 ])('rejects %s as unreadable', async (name, content) => {
-  const path = `${fileSystem.cacheDirectory}/${name}`;
+  const path = `${services.fileSystem.cacheDirectory}/${name}`;
   writeFileSync(path, content);
   await expect(inspectAudio(services, path)).rejects.toThrow(
     UnreadableAudioError,
