@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 
 import {startCoreProcess} from './coreProcess';
-import {createHostNodeFactories} from './hostNodes';
+import {createHostNodeFactories, eventListeners} from './hostNodes';
 
 const DESTINATION_ID = 0;
 // The core's ring buffer of 1,024 entries keeps one free.
@@ -9,8 +9,6 @@ const MAX_PENDING_GRAPH_CHANGES = 1023;
 
 /** The contexts of the current test, oldest first. */
 export const hostContexts = [];
-/** Event listeners by ID. The ID 0 means no listener. */
-export const eventListeners = [null];
 
 export function createHostBuffer(channels, sampleRate) {
   const [{length}] = channels;
@@ -64,7 +62,7 @@ export function createHostContext(sampleRate) {
     currentFrame += left.length;
     context.currentTime = currentFrame / sampleRate;
     context.enabledNodeCount = enabledNodeCount;
-    listenerIds.forEach(listenerId => eventListeners[listenerId]({}));
+    listenerIds.forEach(listenerId => eventListeners.get(listenerId)?.({}));
   }
 
   const setState = state => async () => {

@@ -19,6 +19,9 @@ const AUTOMATION_METHODS = [
   'cancelScheduledValues',
 ];
 
+/** The native registry of event listeners, by ID. The ID 0 means none. */
+export const eventListeners = new Map();
+
 const encodeChannelOptions = ({
   channelCount = 2,
   channelCountMode = 'max',
@@ -73,7 +76,9 @@ export function createHostNodeFactories(send, sendGraphChange) {
     };
     Object.defineProperty(param, 'value', {
       get: () => initialValue,
-      set: value => send('setValue', id, value),
+      set(value) {
+        send('setValue', id, value);
+      },
     });
     for (const method of AUTOMATION_METHODS) {
       param[method] = (...values) => send(method, id, ...values);
@@ -91,8 +96,13 @@ export function createHostNodeFactories(send, sendGraphChange) {
       start: (time, offset = 0) => send('start', node.id, time, offset),
       stop: time => send('stop', node.id, time),
     };
+    let listenerId = 0;
     return Object.defineProperty(source, 'onEnded', {
-      set: listenerId => send('setOnEnded', node.id, listenerId),
+      set(nextId) {
+        eventListeners.delete(listenerId);
+        listenerId = Number(nextId);
+        send('setOnEnded', node.id, listenerId);
+      },
     });
   }
 
@@ -153,7 +163,9 @@ export function createHostNodeFactories(send, sendGraphChange) {
     createAnalyser() {
       const node = createNode('createAnalyser');
       return Object.defineProperty(node, 'fftSize', {
-        set: size => send('setFftSize', node.id, size),
+        set(size) {
+          send('setFftSize', node.id, size);
+        },
       });
     },
 

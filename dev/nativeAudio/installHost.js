@@ -5,9 +5,9 @@ import {
   createHostBuffer,
   createHostContext,
   createOfflineHostContext,
-  eventListeners,
   hostContexts,
 } from './hostContext';
+import {eventListeners} from './hostNodes';
 import {decodePcmChannels} from '../services/pcm';
 
 jest.mock('react-native', () => ({
@@ -22,6 +22,8 @@ jest.mock(
   () => ({}),
 );
 
+let lastListenerId = 0;
+
 Object.assign(globalThis, {
   createAudioContext: createHostContext,
   createOfflineAudioContext: createOfflineHostContext,
@@ -35,8 +37,10 @@ Object.assign(globalThis, {
       createHostBuffer(decodePcmChannels(base64, channelCount), sampleRate),
   }),
   AudioEventEmitter: {
-    addAudioEventListener: (eventName, listener) =>
-      String(eventListeners.push(listener) - 1),
+    addAudioEventListener(eventName, listener) {
+      eventListeners.set(++lastListenerId, listener);
+      return String(lastListenerId);
+    },
   },
 });
 

@@ -3,8 +3,8 @@ import {AudioBufferQueueSourceNode} from './bufferQueueSource';
 import {decodePcmChannels} from './pcm';
 
 /**
- * Implements the audioEngine service, apart from `AudioContext` and
- * `scheduleCallback`, on the classes of a standard Web Audio implementation.
+ * Implements the audioEngine service, apart from `createContext`, on the
+ * classes of a standard Web Audio implementation.
  */
 export function createAudioEngineOn(webAudio) {
   return {

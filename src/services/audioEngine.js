@@ -10,20 +10,50 @@ import {
   OfflineAudioContext,
 } from 'react-native-audio-api';
 
-// The stretcher's search interval plus two of its windows.
-const STRETCH_INPUT_MS = 70;
+// Fitted to the C++ core's mean delay over the app's range of speed and pitch.
+const STRETCH_INPUT_LATENCY_MS = 62;
+const STRETCH_OUTPUT_LATENCY_MS = 16;
+
+class RealTimeContext extends AudioContext {
+  timers = new Set();
+
+  /** Calls `callback` once the clock has passed `time`, unless `close` comes first. */
+  scheduleCallback(time, callback) {
+    const timer = new ConstantSourceNode(this, {offset: 0});
+    this.timers.add(timer);
+    timer.onEnded = () => {
+      this.removeTimer(timer);
+      callback();
+    };
+    timer.connect(this.destination);
+    timer.start();
+    timer.stop(time);
+  }
+
+  /** A native registry holds each handler, and through it this whole context. */
+  removeTimer(timer) {
+    timer.onEnded = null;
+    this.timers.delete(timer);
+  }
+
+  close() {
+    this.timers.forEach(timer => this.removeTimer(timer));
+    return super.close();
+  }
+}
 
 /** The Web Audio classes that src/audio builds on, and what differs by engine. */
 export function createAudioEngine() {
   return {
     AudioBuffer,
     AudioBufferQueueSourceNode,
-    AudioContext,
     BiquadFilterNode,
     ConstantSourceNode,
     DelayNode,
     GainNode,
     OfflineAudioContext,
+
+    createContext: sampleRate => new RealTimeContext({sampleRate}),
 
     /** Added to a frame count before it becomes a time that the engine truncates. */
     frameBias: 0.25,
@@ -34,20 +64,7 @@ export function createAudioEngine() {
 
     /** The node's own getLatency() reports less than half of the real delay. */
     getStretchLatencyMs: ({playbackRate, detune}) =>
-      (STRETCH_INPUT_MS * 2 ** (detune / 1200)) / playbackRate,
-
-    /** Calls `callback` once the context's clock has passed `time`. */
-    scheduleCallback(context, time, callback) {
-      const timer = new ConstantSourceNode(context, {offset: 0});
-      timer.onEnded = () => {
-        // The engine holds the handler, and the handler keeps `timer` from being
-        // collected, until this line.
-        timer.onEnded = null;
-        callback();
-      };
-      timer.connect(context.destination);
-      timer.start();
-      timer.stop(time);
-    },
+      (STRETCH_INPUT_LATENCY_MS * 2 ** (detune / 1200)) / playbackRate +
+      STRETCH_OUTPUT_LATENCY_MS,
   };
 }

@@ -2,34 +2,36 @@ import {getAmplitude, getPeak, getRms} from '../../testing/audio/measurements';
 import {createAudioEngineOn} from '../audioEngine';
 import {createOutputTap} from './outputTap';
 
-function scheduleCallback(context, time, callback) {
-  const timer = new ConstantSourceNode(context, {offset: 0});
-  timer.onended = () => callback();
-  timer.connect(context.destination);
-  timer.start();
-  timer.stop(time);
+class RealTimeContext extends AudioContext {
+  constructor(sampleRate) {
+    // The default buffer size drops out while the page is busy drawing.
+    super({sampleRate, latencyHint: 'playback'});
+    // A destination cannot be tapped, so a Gain takes its role.
+    const output = this.createGain();
+    output.connect(this.destination);
+    Object.defineProperty(this, 'destination', {value: output});
+    this.captureOutput = createOutputTap(this, output);
+  }
+
+  scheduleCallback(time, callback) {
+    const timer = new ConstantSourceNode(this, {offset: 0});
+    timer.onended = () => callback();
+    timer.connect(this.destination);
+    timer.start();
+    timer.stop(time);
+  }
 }
 
 export function createAudioEngine() {
   let latestContext = null;
 
-  /** Routes the output through a Gain, because a destination cannot be tapped. */
-  class TappedAudioContext extends AudioContext {
-    constructor(options) {
-      // The default buffer size drops out while the page is busy drawing.
-      super({...options, latencyHint: 'playback'});
-      const output = this.createGain();
-      output.connect(this.destination);
-      Object.defineProperty(this, 'destination', {value: output});
-      this.captureOutput = createOutputTap(this, output);
-      latestContext = this;
-    }
-  }
-
   return {
     ...createAudioEngineOn(window),
-    AudioContext: TappedAudioContext,
-    scheduleCallback,
+
+    createContext(sampleRate) {
+      latestContext = new RealTimeContext(sampleRate);
+      return latestContext;
+    },
 
     /**
      * Measures the next `durationMs` of output, for end-to-end tests. Each channel

@@ -5,7 +5,7 @@ import {createAudioSession} from '../../services/audioSession';
 import {createAudioEngine} from '../../services/node/audioEngine';
 import {createFileSystem} from '../../services/node/fileSystem';
 import {encodePcmChannels} from '../../services/pcm';
-import {NEUTRAL_SETTINGS, SAMPLE_RATE, sampleSignal, toFrames} from './signals';
+import {describeTrack, SAMPLE_RATE, sampleSignal, toFrames} from './signals';
 
 const fixtures = [];
 
@@ -22,7 +22,7 @@ export async function writeSignalTrack(
   fileSystem,
   {id, signals, seconds = 10, ...fields},
 ) {
-  const filePath = `${id}.wav`;
+  const {filePath} = describeTrack({id});
   const path = toAbsolutePath(fileSystem, filePath);
   const format = {channelCount: signals.length, frameCount: toFrames(seconds)};
   const channels = signals.map(signal =>
@@ -30,17 +30,7 @@ export async function writeSignalTrack(
   );
   await writeWavHeader(fileSystem, path, {...format, sampleRate: SAMPLE_RATE});
   await fileSystem.appendBase64(path, encodePcmChannels(channels));
-  return {
-    ...NEUTRAL_SETTINGS,
-    ...format,
-    id,
-    filePath,
-    kind: 'stem',
-    startOffsetMs: 0,
-    trimStartMs: 0,
-    trimEndMs: 0,
-    ...fields,
-  };
+  return describeTrack({...format, id, ...fields});
 }
 
 /** Makes reads wait until the returned function is called. */

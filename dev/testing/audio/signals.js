@@ -15,6 +15,17 @@ export const NEUTRAL_SETTINGS = {
   pan: 0,
 };
 
+/** Completes `fields` to an untouched stem. */
+export const describeTrack = fields => ({
+  ...NEUTRAL_SETTINGS,
+  filePath: `${fields.id}.wav`,
+  kind: 'stem',
+  startOffsetMs: 0,
+  trimStartMs: 0,
+  trimEndMs: 0,
+  ...fields,
+});
+
 export const toFrames = seconds => Math.round(seconds * SAMPLE_RATE);
 
 export const createConstant = value => () => value;

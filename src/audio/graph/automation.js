@@ -1,9 +1,24 @@
 import {msToFrames} from './units';
 
-/** The time a fader takes to reach a new gain. */
-export const GLIDE_MS = 48;
-// After eight time constants, the remaining step is below -69 dB.
-const GLIDE_TIME_CONSTANT_SECONDS = GLIDE_MS / 8 / 1000;
+// Slow enough not to click on a bass note, fast enough to feel immediate.
+const GLIDE_MS = 20;
+// The shortest ramp between two gains that are set almost together.
+const MIN_RAMP_MS = 2;
+
+/**
+ * Ramps a Gain linearly, so that opposite ramps on equal signals sum to unity.
+ *
+ * @param {{from: number, to: number, startFrame: number, endFrame: number}} ramp
+ */
+export function scheduleRamp(nodes, node, {from, to, startFrame, endFrame}) {
+  node.gain.setValueAtTime(from, nodes.toSeconds(startFrame));
+  node.gain.linearRampToValueAtTime(to, nodes.toSeconds(endFrame));
+}
+
+/** Returns the frame at which a fader that is set now reaches its gain. */
+export function getSettledFrame(nodes) {
+  return nodes.getNextFrame() + msToFrames(GLIDE_MS, nodes.sampleRate);
+}
 
 /**
  * Creates a Gain whose first value applies at once and whose later values are
@@ -13,15 +28,20 @@ const GLIDE_TIME_CONSTANT_SECONDS = GLIDE_MS / 8 / 1000;
  */
 export function createFader(nodes, layout) {
   const node = nodes.createGain(0, layout);
+  const minRampFrames = msToFrames(MIN_RAMP_MS, nodes.sampleRate);
   let targetGain = null;
+  let endFrame = 0;
 
+  /** During a drag, each ramp follows the last and shortens to keep up. */
   function glideTo(gain) {
-    const startTime = nodes.toSeconds(nodes.getNextFrame());
-    // A native parameter drops events once 64 are pending.
-    node.gain.cancelScheduledValues(startTime);
-    node.gain.setTargetAtTime(gain, startTime, GLIDE_TIME_CONSTANT_SECONDS);
-    // Without an end, the engine would evaluate the exponential forever.
-    node.gain.setValueAtTime(gain, startTime + GLIDE_MS / 1000);
+    const startFrame = Math.max(nodes.getNextFrame(), endFrame);
+    endFrame = Math.max(getSettledFrame(nodes), startFrame + minRampFrames);
+    scheduleRamp(nodes, node, {
+      from: targetGain,
+      to: gain,
+      startFrame,
+      endFrame,
+    });
   }
 
   function setGain(gain) {
@@ -34,19 +54,4 @@ export function createFader(nodes, layout) {
   }
 
   return {node, setGain};
-}
-
-/** Returns the frame by which every fader set so far has reached its gain. */
-export function getSettledFrame(nodes) {
-  return nodes.getNextFrame() + msToFrames(GLIDE_MS, nodes.sampleRate);
-}
-
-/**
- * Ramps a Gain linearly, so that opposite ramps on equal signals sum to unity.
- *
- * @param {{from: number, to: number, startFrame: number, endFrame: number}} ramp
- */
-export function scheduleRamp(nodes, node, {from, to, startFrame, endFrame}) {
-  node.gain.setValueAtTime(from, nodes.toSeconds(startFrame));
-  node.gain.linearRampToValueAtTime(to, nodes.toSeconds(endFrame));
 }

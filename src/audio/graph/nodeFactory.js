@@ -31,6 +31,10 @@ export function createNodeFactory(audioEngine, context) {
   const toSeconds = frames => (frames + audioEngine.frameBias) / sampleRate;
   const getCurrentFrame = () => Math.round(context.currentTime * sampleRate);
 
+  // Android stops JavaScript timers in the background; the audio clock keeps running.
+  const scheduleCallback = (frame, callback) =>
+    context.scheduleCallback(toSeconds(frame), callback);
+
   // In any other channel count mode a native node overwrites the buffer of its
   // input, which corrupts every other branch of that input.
   const toNodeOptions = layout => ({...layout, channelCountMode: 'explicit'});
@@ -64,9 +68,9 @@ export function createNodeFactory(audioEngine, context) {
     getNextFrame: () =>
       getCurrentFrame() + msToFrames(SCHEDULING_LEAD_MS, sampleRate),
 
-    /** Android stops JavaScript timers in the background; this keeps running. */
-    scheduleCallback: (frame, callback) =>
-      audioEngine.scheduleCallback(context, toSeconds(frame), callback),
+    scheduleCallback,
+    waitForFrame: frame =>
+      new Promise(resolve => scheduleCallback(frame, resolve)),
 
     /**
      * Creates a Gain that stays active without a playing source, until `release`

@@ -25,7 +25,7 @@ export function createAudioDevice({services, sampleRate, sessionMode, attach}) {
     // Starting a source starts the device, so the session's mode is set first.
     await audioSession.activate(sessionMode);
     if (!nodes) {
-      const context = new audioEngine.AudioContext({sampleRate});
+      const context = audioEngine.createContext(sampleRate);
       nodes = createNodeFactory(audioEngine, context);
       attachment = attach(nodes);
     }

@@ -20,10 +20,6 @@ export function createOutput(nodes) {
   let tracks = [];
 
   const isBuilt = track => mixGraph.getInput(track.id) !== undefined;
-  const waitForNextBlock = () =>
-    new Promise(resolve =>
-      nodes.scheduleCallback(nodes.getCurrentFrame(), resolve),
-    );
 
   /**
    * Resolves once the graph has all of `nextTracks`. Only a rendering context
@@ -42,7 +38,7 @@ export function createOutput(nodes) {
       if (deferredTracks.length === 0) {
         return;
       }
-      await waitForNextBlock();
+      await nodes.waitForFrame(nodes.getCurrentFrame());
     }
   }
 

@@ -113,6 +113,9 @@ export function createPlayer({services, sampleRate, isRecording = false}) {
         output.setMuted(false);
         await transport.start({positionFrame: stoppedFrame, countIn});
         publishState({});
+      } else if (!playRequest) {
+        // Paused while the device was opening, so nothing has idled it yet.
+        stop();
       }
     } catch (error) {
       pause();

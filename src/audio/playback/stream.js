@@ -2,6 +2,8 @@ import {clamp} from '../../utils/clamp';
 
 // Rides out a slow disk or a busy JavaScript thread for about three seconds.
 const BUFFERED_CHUNK_COUNT = 4;
+// A new stream overlaps the previous one, and a drag soon replaces it too.
+const INITIAL_CHUNK_COUNT = 2;
 
 /** @typedef {ReturnType<typeof startStream>} Stream */
 
@@ -12,8 +14,7 @@ const BUFFERED_CHUNK_COUNT = 4;
  * @param {object} options
  * @param {import('../graph/nodeFactory').NodeFactory} options.nodes
  * @param {import('./streamPlan').StreamPlan} options.plan
- * @param {number} options.startFrame The context frame of the first sound.
- * @param {number} options.offsetFrames The stream frame that sounds then.
+ * @param {import('./streamTiming').StreamTiming} options.timing
  * @param {() => void} options.onProgress Called about twice a second.
  * @param {() => void} options.onUnderrun The queues ran dry and must be replaced.
  * @param {() => void} options.onEnded
@@ -22,13 +23,13 @@ export function startStream({
   nodes,
   plan,
   queues,
-  startFrame,
-  offsetFrames,
+  timing,
   onProgress,
   onUnderrun,
   onEnded,
 }) {
   const {chunkFrames, frameCount, stretch, timelineMap} = plan;
+  const {startFrame, offsetFrames, fadeInFrame} = timing;
   let enqueuedFrames = chunkFrames;
   let isFilling = false;
   let isActive = true;
@@ -67,10 +68,11 @@ export function startStream({
     }
   }
 
-  async function fillQueues() {
-    const targetFrames = BUFFERED_CHUNK_COUNT * chunkFrames;
+  /** Reads until `chunkCount` chunks are enqueued, the playing one included. */
+  async function fillQueues(chunkCount) {
+    const thresholdFrames = (chunkCount - 1) * chunkFrames;
     isFilling = true;
-    while (isActive && enqueuedFrames - getPlayedFrames() < targetFrames) {
+    while (isActive && enqueuedFrames - getPlayedFrames() <= thresholdFrames) {
       const buffers = await plan.readChunk(enqueuedFrames);
       if (isActive) {
         enqueueChunk(buffers);
@@ -96,18 +98,19 @@ export function startStream({
     scheduleTick();
     onProgress();
     if (!isFilling) {
-      fillQueues();
+      fillQueues(BUFFERED_CHUNK_COUNT);
     }
   }
 
-  queues.start(startFrame, offsetFrames);
+  queues.start(timing);
   const hasStartedLate = isOverdue(offsetFrames);
   scheduleTick();
-  fillQueues();
+  fillQueues(INITIAL_CHUNK_COUNT);
 
   return {
     timelineMap,
     startFrame,
+    fadeInFrame,
     speed: stretch.speed,
     /** If true, the tracks may have started in different blocks. */
     hasStartedLate,
@@ -118,9 +121,18 @@ export function startStream({
     /** Returns the context frame at which the enqueued audio ends. */
     getBufferedEndFrame: () => toContextFrame(getBufferedFrames()),
 
+    /** @returns {import('./streamTiming').Anchor} Ignores a stall. */
+    getAnchor() {
+      const contextFrame = Math.max(nodes.getCurrentFrame(), startFrame);
+      const positionFrame = timelineMap.getPosition(
+        toStreamFrame(contextFrame),
+      );
+      return {positionFrame, contextFrame};
+    },
+
     stop(contextFrame) {
       isActive = false;
-      queues.stop(contextFrame);
+      return queues.stop(contextFrame);
     },
   };
 }

@@ -48,18 +48,18 @@ export function createTrackQueues(nodes, inputs, stretch) {
       queues.forEach((queue, index) => queue.enqueueBuffer(buffers[index]));
     },
 
-    /** Fades in at the context frame `frame`, skipping `offsetFrames` of audio. */
-    start(frame, offsetFrames) {
-      audibleFrame = frame;
-      const startTime = nodes.toSeconds(frame - stretch.latencyFrames);
+    /** @param {import('./streamTiming').StreamTiming} timing */
+    start({startFrame, offsetFrames, fadeInFrame}) {
+      audibleFrame = fadeInFrame;
+      const startTime = nodes.toSeconds(startFrame - stretch.latencyFrames);
       // The native start() throws if the offset is omitted.
       const offset = nodes.toSeconds(offsetFrames);
       queues.forEach(queue => queue.start(startTime, offset));
-      scheduleFade(0, 1, frame);
+      scheduleFade(0, 1, fadeInFrame);
     },
 
-    /** Fades out from the context frame `frame`, then frees the queues. */
-    stop(frame) {
+    /** Fades out from the context frame `frame`; resolves once the queues are freed. */
+    async stop(frame) {
       if (frame <= audibleFrame) {
         envelopes.forEach(({gain}) =>
           gain.cancelScheduledValues(nodes.toSeconds(frame)),
@@ -69,7 +69,8 @@ export function createTrackQueues(nodes, inputs, stretch) {
       }
       const fadeStartFrame = Math.max(frame, audibleFrame + fadeFrames);
       scheduleFade(1, 0, fadeStartFrame);
-      nodes.scheduleCallback(fadeStartFrame + fadeFrames, releaseQueues);
+      await nodes.waitForFrame(fadeStartFrame + fadeFrames);
+      releaseQueues();
     },
   };
 }

@@ -1,8 +1,7 @@
-import {getSettledFrame} from '../graph/automation';
-import {roundUpToBlock} from '../graph/units';
 import {createMetronome} from './metronome';
 import {startStream} from './stream';
 import {planStream} from './streamPlan';
+import {getHandoverTiming, getStartTiming} from './streamTiming';
 import {createTrackQueues} from './trackQueues';
 
 // A stream can skip only into its first chunk, and the rest of that chunk must
@@ -13,11 +12,6 @@ const MAX_SKIPPED_CHUNK_FRACTION = 0.8;
  * @typedef {object} Cue Where playback starts from silence.
  * @property {number} positionFrame On the timeline.
  * @property {boolean} countIn
- *
- * @typedef {object} Anchor A point that a replacement stream continues from.
- * @property {number} positionFrame On the timeline.
- * @property {number} contextFrame When that position sounds.
- * @property {number} speed
  */
 
 /**
@@ -44,53 +38,48 @@ export function createTransport({
   let stream = null;
   /** @type {Cue | null} Set until the stream for it has started. */
   let cue = null;
-  let countInEndFrame = null;
+  let countInTiming = null;
   let isStale = false;
   let loading = null;
+  // A further replacement waits for this one, so at most two streams hold audio.
+  let isHandingOver = false;
 
   const isRunning = () => stream !== null || cue !== null;
+  const shouldLoad = () => isStale && (stream ? !isHandingOver : cue !== null);
   const scheduleBeats = () =>
     metronome.scheduleBeats(getSettings().metronome, stream);
 
-  /** @returns {Anchor} */
-  function getAnchor() {
-    const contextFrame = Math.max(nodes.getCurrentFrame(), stream.startFrame);
-    const streamFrame = stream.toStreamFrame(contextFrame);
-    const positionFrame = stream.timelineMap.getPosition(streamFrame);
-    return {positionFrame, contextFrame, speed: stream.speed};
-  }
-
-  // The native stretcher misreads a start time that is not on a block boundary.
-  const getEarliestFrame = ({stretch}) =>
-    roundUpToBlock(getSettledFrame(nodes)) + stretch.latencyFrames;
-
-  /** Skips the audio that the previous stream plays until the handover. */
-  function getHandoverTiming(plan, {positionFrame, contextFrame, speed}) {
-    const startFrame = Math.max(getEarliestFrame(plan), contextFrame);
-    const isContinuous = plan.timelineMap.getPosition(0) === positionFrame;
-    const elapsedFrames = Math.round((startFrame - contextFrame) * speed);
-    return {startFrame, offsetFrames: isContinuous ? elapsedFrames : 0};
-  }
-
-  /** Plays the count-in, if any, and returns the timing of the stream after it. */
-  function playCue(plan) {
-    const earliestFrame = getEarliestFrame(plan);
-    if (!cue.countIn) {
-      return {startFrame: earliestFrame, offsetFrames: 0};
-    }
+  /** Schedules the clicks, and returns the timing of the stream that follows them. */
+  function playCountIn(plan) {
     const leads = metronome.getCountInLeads(
       getSettings().metronome,
       plan.timelineMap.getPosition(0),
     );
-    const startFrame = earliestFrame + roundUpToBlock(leads[0]);
-    metronome.playCountIn(leads, startFrame);
-    countInEndFrame = startFrame;
-    nodes.scheduleCallback(startFrame, () => {
-      if (countInEndFrame === startFrame) {
+    const timing = getStartTiming(nodes, plan, leads[0]);
+    metronome.playCountIn(leads, timing.startFrame);
+    countInTiming = timing;
+    nodes.scheduleCallback(timing.startFrame, () => {
+      if (countInTiming === timing) {
         onCountInEnded();
       }
     });
-    return {startFrame, offsetFrames: 0};
+    return timing;
+  }
+
+  function scheduleStart(plan, anchor) {
+    if (anchor) {
+      return getHandoverTiming(nodes, plan, stream, anchor);
+    }
+    return cue.countIn ? playCountIn(plan) : getStartTiming(nodes, plan, 0);
+  }
+
+  function handleProgress({stretch}) {
+    scheduleBeats();
+    onProgress();
+    const ageFrames = nodes.getCurrentFrame() - stream.startFrame;
+    if (ageFrames > stretch.lifetimeFrames && !loading) {
+      reload().catch(onError);
+    }
   }
 
   function handleUnderrun() {
@@ -101,6 +90,13 @@ export function createTransport({
     recovery.catch(onError);
   }
 
+  async function retireStream(previous, frame) {
+    isHandingOver = true;
+    await previous.stop(frame);
+    isHandingOver = false;
+    await loadIfStale();
+  }
+
   function replaceStream(plan, queues, timing) {
     const previous = stream;
     cue = null;
@@ -108,23 +104,22 @@ export function createTransport({
       nodes,
       plan,
       queues,
-      ...timing,
-      onProgress() {
-        scheduleBeats();
-        onProgress();
-      },
+      timing,
+      onProgress: () => handleProgress(plan),
       onUnderrun: handleUnderrun,
       onEnded,
     });
     isStale = stream.hasStartedLate;
-    previous?.stop(timing.startFrame);
+    if (previous) {
+      retireStream(previous, timing.fadeInFrame).catch(onError);
+    }
     metronome.cancelFrom(timing.startFrame);
     scheduleBeats();
   }
 
   async function loadStream() {
     const settings = getSettings();
-    const anchor = stream && getAnchor();
+    const anchor = stream?.getAnchor();
     const {positionFrame} = anchor ?? cue;
     const plan = planStream({
       nodes,
@@ -140,7 +135,7 @@ export function createTransport({
     const inputs = settings.tracks.map(({id}) => output.getTrackInput(id));
     const queues = createTrackQueues(nodes, inputs, plan.stretch);
     queues.enqueue(firstChunk);
-    const timing = anchor ? getHandoverTiming(plan, anchor) : playCue(plan);
+    const timing = scheduleStart(plan, anchor);
     if (timing.offsetFrames > MAX_SKIPPED_CHUNK_FRACTION * plan.chunkFrames) {
       queues.stop(nodes.getNextFrame());
       isStale = true;
@@ -152,7 +147,7 @@ export function createTransport({
   /** One load runs at a time, so a drag costs no more reads than the disk can do. */
   async function loadUntilCurrent() {
     try {
-      while (isStale && isRunning()) {
+      while (shouldLoad()) {
         isStale = false;
         await loadStream();
       }
@@ -161,13 +156,17 @@ export function createTransport({
     }
   }
 
-  /** Continues without a gap on a stream that has the current settings. */
-  async function reload() {
-    if (isRunning()) {
-      isStale = true;
+  async function loadIfStale() {
+    if (shouldLoad()) {
       loading ??= loadUntilCurrent();
       await loading;
     }
+  }
+
+  /** Continues without a gap on a stream that has the current settings. */
+  function reload() {
+    isStale = true;
+    return loadIfStale();
   }
 
   function stop() {
@@ -176,7 +175,7 @@ export function createTransport({
     metronome.cancelFrom(frame);
     stream = null;
     cue = null;
-    countInEndFrame = null;
+    countInTiming = null;
   }
 
   /** @param {Cue} nextCue */
@@ -191,7 +190,7 @@ export function createTransport({
     stop,
     reload,
     isRunning,
-    getAnchor: () => stream && getAnchor(),
+    getAnchor: () => stream?.getAnchor(),
     /** Returns the timeline frame that sounds now. Requires `isRunning()`. */
     getPosition: () => (stream ? stream.getPosition() : cue.positionFrame),
 
