@@ -14,6 +14,9 @@ const TASKS_URL = new URL('./tasks/index.js', import.meta.url);
 /** Finishing a range first lets the caller start another before cores idle. */
 const FINISH_PRIORITY = 1;
 
+/** The segments' share of a range's processing time; finishing takes the rest. */
+const SEGMENT_PROGRESS_SHARES = {music: 0.9, speech: 0.6};
+
 /**
  * @typedef {object} RangeRequest
  * @property {string} sourcePath The uploaded file.
@@ -37,14 +40,15 @@ async function separateSegments(pool, inputs, {signal, onProgress}) {
   const tasks = inputs.map(async input => {
     await pool.runTask('separateSegment', input, {signal: stopSignal});
     completedCount += 1;
-    onProgress?.(completedCount / inputs.length);
+    onProgress(completedCount / inputs.length);
   });
   await Promise.all(tasks).finally(() => failureController.abort());
 }
 
 /** @param {RangeRequest} request */
 async function separateRange(pool, model, request) {
-  const {mixturePath, range, mode, audioType, outputDirectory} = request;
+  const {mixturePath, range, mode, audioType, outputDirectory, signal} =
+    request;
   const segments = planRangeSegments(range, await prepareMixture(request));
   // The analysis needs the drums and the bass in either mode.
   const types = STEM_TYPES_BY_MODE.full.estimated.filter(type =>
@@ -57,7 +61,11 @@ async function separateRange(pool, model, request) {
     types,
     outputDirectory: join(outputDirectory, `segment-${index}`),
   }));
-  await separateSegments(pool, inputs, request);
+  await separateSegments(pool, inputs, {
+    signal,
+    onProgress: fraction =>
+      request.onProgress?.(fraction * SEGMENT_PROGRESS_SHARES[audioType]),
+  });
   await pool.runTask(
     'finishRange',
     {
@@ -69,7 +77,7 @@ async function separateRange(pool, model, request) {
       audioType,
       outputDirectory,
     },
-    {signal: request.signal, priority: FINISH_PRIORITY},
+    {signal, priority: FINISH_PRIORITY},
   );
 }
 

@@ -1,5 +1,6 @@
 import {rm} from 'node:fs/promises';
 import {extractRangeFeatures} from '../../analysis/index.js';
+import {addArrays, subtractArrays} from '../../analysis/statistics.js';
 import {
   collectBlocks,
   deinterleave,
@@ -8,24 +9,26 @@ import {
 } from '../../audio/pcm.js';
 import {readMixture} from '../mixture.js';
 import {readJoinedStem, writeRangeSummary, writeStem} from '../spanFiles.js';
+import {isolateSpeech} from '../speech/index.js';
 import {STEM_TYPES_BY_MODE} from '../stemTypes.js';
 
 function computeOther({mixture, vocals, drums, bass}) {
-  return mixture.map((channel, side) => {
-    const other = channel.slice();
-    for (const stem of [vocals[side], drums[side], bass[side]]) {
-      for (let frame = 0; frame < other.length; frame++) {
-        other[frame] -= stem[frame];
-      }
-    }
-    return other;
-  });
+  return mixture.map((channel, index) =>
+    subtractArrays(
+      channel,
+      addArrays([vocals[index], drums[index], bass[index]]),
+    ),
+  );
 }
 
 async function refineMusic(signals, {span}) {
   const stems = {...signals, other: computeOther(signals)};
   const features = extractRangeFeatures({stems, startFrame: span.startFrame});
   return {stems, features};
+}
+
+async function refineSpeech(signals) {
+  return {stems: {vocals: await isolateSpeech(signals)}};
 }
 
 /** Returns left and right channels of the mixture and of the model's stems. */
@@ -43,9 +46,10 @@ async function readSignals({mixturePath, span, segmentDirectories, types}) {
  * replaces the segments with the range's stems and summary.
  */
 export async function finishRange(request) {
-  const {segmentDirectories, mode, outputDirectory} = request;
+  const {segmentDirectories, mode, audioType, outputDirectory} = request;
   const signals = await readSignals(request);
-  const {stems, features} = await refineMusic(signals, request);
+  const refineStems = audioType === 'speech' ? refineSpeech : refineMusic;
+  const {stems, features} = await refineStems(signals, request);
   const estimatedTypes = STEM_TYPES_BY_MODE[mode].estimated.filter(
     type => stems[type],
   );
