@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {addArrays} from '../../src/analysis/statistics.js';
 import {
   applyMasks,
   generateSpectra,
   getBinPower,
 } from '../../src/audio/stft.js';
-import {assertSimilar, sumSignals} from '../support/audio.js';
+import {assertSimilar} from '../support/audio.js';
 
 const LAYOUT = {fftSize: 256, hopSize: 64};
 
@@ -44,7 +45,7 @@ for (const hopSize of [64, 128]) {
 
 test('a mask removes only the bins that it zeroes', () => {
   const low = createSinusoid(10);
-  const mixture = sumSignals([low, createSinusoid(100)]);
+  const mixture = addArrays([low, createSinusoid(100)]);
   const lowPassMask = new Float32Array(128).fill(1, 0, 50);
 
   assertSimilar(applyConstantMask(mixture, lowPassMask, LAYOUT), low, 40);

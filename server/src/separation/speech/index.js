@@ -6,7 +6,7 @@ import {
 import {denoiseChannels, downmixChannels} from './denoiser.js';
 
 /** The vocal stem is mostly speech, so full strength would remove too much of it. */
-const VOCALS_STRENGTH = 0.7;
+const VOCALS_STRENGTH = 0.6;
 const BACKGROUND_STRENGTH = 1;
 
 /**
