@@ -1,0 +1,47 @@
+import {RecordingPhase} from '../../constants/recording';
+
+// More bars than the live waveform shows on any screen.
+const MAX_PEAK_COUNT = 400;
+
+/**
+ * @typedef {object} SessionState
+ * @property {string} phase A RecordingPhase.
+ * @property {number[]} peaks Of the latest input blocks, oldest first; 0 to 1.
+ * @property {number} elapsedMs Of the take; negative during the count-in.
+ */
+
+function getPeak(samples) {
+  let peak = 0;
+  for (let frame = 0; frame < samples.length; frame++) {
+    peak = Math.max(peak, Math.abs(samples[frame]));
+  }
+  return Math.min(peak, 1);
+}
+
+/** Holds the observable part of a recording session. */
+export function createSessionState() {
+  const listeners = new Set();
+  /** @type {SessionState} */
+  let state = {phase: RecordingPhase.Idle, peaks: [], elapsedMs: 0};
+
+  function update(changes) {
+    state = {...state, ...changes};
+    listeners.forEach(listener => listener());
+  }
+
+  return {
+    getState: () => state,
+    update,
+    reset: phase => update({phase, peaks: [], elapsedMs: 0}),
+
+    addBlock(samples, changes) {
+      const peaks = [...state.peaks, getPeak(samples)].slice(-MAX_PEAK_COUNT);
+      update({...changes, peaks});
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

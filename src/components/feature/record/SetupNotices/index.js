@@ -1,0 +1,27 @@
+import Notice from '../../../common/Notice';
+
+/**
+ * Explains why the take will not sound as the user has set things up.
+ *
+ * @param {{project: object, hasFeedbackRisk: boolean}} props
+ */
+export default function SetupNotices({project, hasFeedbackRisk}) {
+  const isPracticing = project.speed !== 1 || project.pitchSemitones !== 0;
+  return (
+    <>
+      {hasFeedbackRisk && (
+        <Notice
+          tone="warning"
+          title="The speaker would cause feedback"
+          message="Connect headphones to hear yourself."
+        />
+      )}
+      {isPracticing && (
+        <Notice
+          title="Original speed and pitch"
+          message="Practice settings don't apply while you record."
+        />
+      )}
+    </>
+  );
+}
