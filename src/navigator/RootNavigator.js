@@ -7,6 +7,7 @@ import HelpScreen from '../screens/Help/Help.screen';
 import ImportScreen from '../screens/Import/Import.screen';
 import MixerScreen from '../screens/Mixer/Mixer.screen';
 import PaywallScreen from '../screens/Paywall/Paywall.screen';
+import RecordScreen from '../screens/Record/Record.screen';
 import SeparationProgressScreen from '../screens/SeparationProgress/SeparationProgress.screen';
 import SettingsScreen from '../screens/Settings/Settings.screen';
 import {Routes} from './config/routeName';
@@ -54,6 +55,7 @@ export default function RootNavigator() {
           <Stack.Screen name={Routes.Help} component={HelpScreen} />
           <Stack.Group screenOptions={getScreenOptions('slide_from_bottom')}>
             <Stack.Screen name={Routes.Import} component={ImportScreen} />
+            <Stack.Screen name={Routes.Record} component={RecordScreen} />
             <Stack.Screen name={Routes.Paywall} component={PaywallScreen} />
           </Stack.Group>
         </Stack.Navigator>

@@ -1,5 +1,6 @@
 import {createDrawerNavigator} from '@react-navigation/drawer';
 import SideMenu from '../components/feature/menu/SideMenu';
+import {useTakeRecovery} from '../hooks/record/useTakeRecovery';
 import {useIncomingFiles} from '../hooks/useIncomingFiles';
 import LibraryScreen from '../screens/Library/Library.screen';
 import {Routes} from './config/routeName';
@@ -19,6 +20,7 @@ function renderSideMenu({navigation}) {
 
 export default function SideMenuNavigator() {
   useIncomingFiles();
+  useTakeRecovery();
   return (
     <Drawer.Navigator
       drawerContent={renderSideMenu}

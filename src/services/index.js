@@ -11,7 +11,9 @@ import {createDocuments} from './documents';
 import {createFileSystem} from './fileSystem';
 import {createIncomingFiles} from './incomingFiles';
 import {createLinks} from './links';
+import {createMicrophonePermission} from './microphonePermission';
 import {createNetwork} from './network';
+import {createRecorder} from './recorder';
 import {createSharing} from './sharing';
 import {createSplashScreen} from './splashScreen';
 import {createStorage} from './storage';
@@ -40,7 +42,9 @@ export function createNativeServices() {
     fileSystem,
     incomingFiles: createIncomingFiles(fileSystem),
     links: createLinks(),
+    microphonePermission: createMicrophonePermission(),
     network: createNetwork(),
+    recorder: createRecorder(),
     sharing: createSharing(config.masteringApp),
     splashScreen: createSplashScreen(),
     storage: createStorage(),

@@ -15,7 +15,13 @@ export const STORAGE_KEY = KEY_PREFIX + PERSIST_KEY;
 const STATE_VERSION = 1;
 const MIGRATIONS = {};
 
-const PERSISTED_SLICES = ['account', 'projects', 'settings', 'tracks'];
+const PERSISTED_SLICES = [
+  'account',
+  'projects',
+  'recording',
+  'settings',
+  'tracks',
+];
 
 /** Wraps `reducer`, so that PERSISTED_SLICES load from and save to `storage`. */
 export function createPersistedReducer(reducer, {storage, onSaveError}) {

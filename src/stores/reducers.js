@@ -3,6 +3,7 @@ import account from './slices/account';
 import device from './slices/device';
 import mixHistory from './slices/mixHistory';
 import projects from './slices/projects';
+import recording from './slices/recording';
 import settings from './slices/settings';
 import tracks from './slices/tracks';
 
@@ -11,6 +12,7 @@ export default combineReducers({
   device,
   mixHistory,
   projects,
+  recording,
   settings,
   tracks,
 });

@@ -12,7 +12,9 @@ import {createClipboard} from './clipboard';
 import {createDocuments} from './documents';
 import {createFileSystem} from './fileSystem';
 import {createLinks} from './links';
+import {createMicrophonePermission} from './microphonePermission';
 import {createNetwork} from './network';
+import {createRecorder} from './recorder';
 import {createSharing} from './sharing';
 import {createStorage} from './storage';
 
@@ -34,7 +36,9 @@ export function createBrowserServices({apiUrl}) {
     fileSystem,
     incomingFiles: createIncomingFiles(fileSystem),
     links: createLinks(),
+    microphonePermission: createMicrophonePermission(),
     network: createNetwork(),
+    recorder: createRecorder(fileSystem),
     sharing: createSharing(),
     splashScreen: createSplashScreen(),
     storage,

@@ -14,18 +14,22 @@ import {createClipboard} from './clipboard';
 import {createDocuments} from './documents';
 import {createFileSystem} from './fileSystem';
 import {createLinks} from './links';
+import {createMicrophonePermission} from './microphonePermission';
+import {createRecorder} from './recorder';
 import {createStorage} from './storage';
 
 /** The stand-ins of Jest tests. `fileSystem.dispose()` removes their files. */
 export function createNodeServices({apiUrl} = {}) {
+  const audioEngine = createAudioEngine();
+  const audioSession = createAudioSession();
   const fileSystem = createFileSystem();
   const storage = createStorage();
   return {
     appInfo: createAppInfo(),
     archive: createArchive(fileSystem),
     audioCodec: createAudioCodec(fileSystem),
-    audioEngine: createAudioEngine(),
-    audioSession: createAudioSession(),
+    audioEngine,
+    audioSession,
     billing: createBilling(storage),
     clipboard: createClipboard(),
     config: createConfig({apiUrl}),
@@ -34,7 +38,9 @@ export function createNodeServices({apiUrl} = {}) {
     fileSystem,
     incomingFiles: createIncomingFiles(fileSystem),
     links: createLinks(),
+    microphonePermission: createMicrophonePermission(),
     network: createNetwork(),
+    recorder: createRecorder({audioEngine, audioSession, fileSystem}),
     sharing: createSharing(),
     splashScreen: createSplashScreen(),
     storage,

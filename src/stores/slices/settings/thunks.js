@@ -1,6 +1,7 @@
 import {getStagingDirectory} from '../../../audio/import';
 import {selectProjects} from '../projects/selectors';
 import {deleteProject} from '../projects/thunks';
+import {deleteRecordingData} from '../recording/thunks';
 import {settingsReset} from '.';
 
 /**
@@ -14,5 +15,6 @@ export const deleteAllData =
     for (const project of selectProjects(getState())) {
       await dispatch(deleteProject(project.id));
     }
+    await dispatch(deleteRecordingData());
     await fileSystem.remove(getStagingDirectory(fileSystem));
   };
