@@ -18,6 +18,9 @@ export function useSliderDraft({onPreview, onCommit, ...sliderProps}) {
         onPreview?.(value);
       },
       onCommit(value) {
+        // A drag that ends at its starting value changes no state, so nothing
+        // else would replace its last preview.
+        onPreview?.(value);
         setDraftValue(null);
         onCommit(value);
       },

@@ -128,12 +128,14 @@ test('explains that the system refused playback', async () => {
   expect(await screen.findByText("Can't play right now")).toBeOnTheScreen();
 });
 
-test('another screen releases the audio and keeps the playhead', async () => {
+test('Record without quota opens the Paywall, releases the audio and keeps the playhead', async () => {
+  phone.api.setUsage({freeRecordingsUsed: 3});
   await openMixer();
   adjustSlider('Playhead', 'increment');
   await startPlayback();
 
-  await pressButton('Export');
+  await pressButton('Record');
+  await screen.findByText('Restore');
   await waitFor(() =>
     expect(phone.services.audioSession.getNowPlaying()).toBeNull(),
   );

@@ -14,7 +14,7 @@ const MIN_TEXT_WIDTH = 88;
 const MAX_NAME_RATIO = 0.58;
 
 const MIN_WAVEFORM_HEIGHT = 28;
-const MAX_WAVEFORM_HEIGHT = 132;
+const MAX_WAVEFORM_HEIGHT = 240;
 /** The control row, the padding below the waveform and the divider. */
 const LANE_CHROME_HEIGHT = sizes.touchTarget + 4;
 /** With at most this many tracks, every lane shows its pan row. */

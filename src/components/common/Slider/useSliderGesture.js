@@ -14,20 +14,24 @@ export function useSliderGesture({ratio, travel, onDrag, onRelease, onReset}) {
   const startRatio = useSharedValue(0);
   const isPressed = useSharedValue(false);
 
+  const getDraggedRatio = ({translationX}) => {
+    'worklet';
+    return clamp(startRatio.get() + translationX / travel, 0, 1);
+  };
   const pan = createHorizontalPan()
     .onBegin(() => {
       'worklet';
       isPressed.set(true);
       startRatio.set(ratio.get());
     })
-    .onUpdate(({translationX}) => {
+    .onUpdate(event => {
       'worklet';
-      ratio.set(clamp(startRatio.get() + translationX / travel, 0, 1));
+      ratio.set(getDraggedRatio(event));
       scheduleOnRN(onDrag, ratio.get());
     })
-    .onEnd(() => {
+    .onEnd(event => {
       'worklet';
-      scheduleOnRN(onRelease, ratio.get());
+      scheduleOnRN(onRelease, getDraggedRatio(event));
     })
     .onFinalize(() => {
       'worklet';

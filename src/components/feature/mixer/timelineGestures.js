@@ -20,7 +20,7 @@ export function createSeekTap({viewport, width, seekTo}, onTap) {
   });
 }
 
-/** A drag that carries the playhead and seeks once, on release. */
+/** A drag that carries the playhead and seeks on release, unless it is cancelled. */
 export function createScrubPan({viewport, width, scrubMs, seekTo}) {
   const getTimeAt = x => {
     'worklet';
@@ -31,9 +31,13 @@ export function createScrubPan({viewport, width, scrubMs, seekTo}) {
       'worklet';
       scrubMs.set(getTimeAt(x));
     })
-    .onEnd(({x}) => {
+    .onEnd(({x}, isSuccess) => {
       'worklet';
-      scheduleOnRN(seekTo, getTimeAt(x));
+      if (isSuccess) {
+        scheduleOnRN(seekTo, getTimeAt(x));
+      } else {
+        scrubMs.set(null);
+      }
     });
 }
 
@@ -87,6 +91,7 @@ export function createEditPan({viewport, width}, onDrag, onRelease) {
     })
     .onEnd(event => {
       'worklet';
+      onDrag(getDeltaMs(event));
       scheduleOnRN(onRelease, getDeltaMs(event));
     });
 }

@@ -23,8 +23,11 @@ function MeterBar({meter, channel, isClipping}) {
             <Stop offset={0.9} stopColor={colors.warning} />
           </LinearGradient>
         </Defs>
+        {/* Inset, so that no antialiased edge shows around the cover. */}
         <Rect
-          width={width}
+          x={1}
+          width={Math.max(width - 2, 0)}
+          rx={BAR_HEIGHT / 2}
           height={BAR_HEIGHT}
           fill={isClipping ? colors.danger : `url(#${gradientId})`}
         />
