@@ -25,6 +25,8 @@ module.exports = {
       // Node's export conditions, which the HTTP fake and axios need here.
       testEnvironment: 'node',
       resolver: 'react-native-worklets/jest/resolver',
+      // The entry that Metro uses; the CommonJS build breaks inside worklets.
+      moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['./dev/testing/setUpScreenTests.js'],
       transform: {'^.+\\.mjs$': 'babel-jest'},
