@@ -1,10 +1,15 @@
 import {ApiError, isTransientError} from '../../api/client';
+import {getProjectDirectory, toAbsolutePath} from '../../audio/files';
 import {retryWithBackoff} from './backoff';
 import {SplitError} from './SplitError';
 
 // A download restarts from its first byte, so repeating it without a limit
 // could use up a mobile data plan.
 const MAX_ATTEMPT_COUNT = 3;
+
+/** A project downloads one stem at a time, so one temporary file serves all. */
+export const getDownloadPath = (fileSystem, projectId) =>
+  toAbsolutePath(fileSystem, `${getProjectDirectory(projectId)}/download.flac`);
 
 async function downloadOnce({services, signal}, {stem, path, onProgress}) {
   const {apiClient, fileSystem} = services;

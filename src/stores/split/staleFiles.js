@@ -1,34 +1,39 @@
 import {
   getProjectDirectory,
+  getTrackFilePath,
   PROJECTS_DIRECTORY,
+  removeTrackFiles,
   toAbsolutePath,
 } from '../../audio/files';
 import {ProjectStatus} from '../../constants/project';
 import {selectLoadFailed} from '../slices/device/selectors';
 import {selectProjectById} from '../slices/projects/selectors';
+import {selectTrack} from '../slices/tracks/selectors';
+import {getDownloadPath} from './downloadStem';
 
-async function listEntries(fileSystem, directory) {
-  const path = toAbsolutePath(fileSystem, directory);
-  return (await fileSystem.exists(path)) ? fileSystem.listDirectory(path) : [];
+async function removeUnrecordedStems({getState, services}, project) {
+  const {fileSystem} = services;
+  for (const trackId of Object.values(project.stemTrackIds)) {
+    if (!selectTrack(getState(), trackId)) {
+      await removeTrackFiles(fileSystem, getTrackFilePath(project.id, trackId));
+    }
+  }
+  await fileSystem.remove(getDownloadPath(fileSystem, project.id));
 }
 
 /**
  * Removes the directory of a project that no longer exists, or the partly
  * downloaded stems of a job that the project has given up.
  */
-export async function removeStaleFiles({getState, services}, projectId) {
-  const {fileSystem} = services;
-  const project = selectProjectById(getState(), projectId);
-  const directory = getProjectDirectory(projectId);
+export async function removeStaleFiles(context, projectId) {
+  const {fileSystem} = context.services;
+  const project = selectProjectById(context.getState(), projectId);
   if (!project) {
-    await fileSystem.remove(toAbsolutePath(fileSystem, directory));
+    await fileSystem.remove(
+      toAbsolutePath(fileSystem, getProjectDirectory(projectId)),
+    );
   } else if (project.status !== ProjectStatus.Ready && !project.jobId) {
-    for (const name of await listEntries(fileSystem, directory)) {
-      const path = `${directory}/${name}`;
-      if (path !== project.sourceFile) {
-        await fileSystem.remove(toAbsolutePath(fileSystem, path));
-      }
-    }
+    await removeUnrecordedStems(context, project);
   }
 }
 
@@ -39,7 +44,11 @@ export async function removeAllStaleFiles(context) {
     return;
   }
   const {fileSystem} = context.services;
-  for (const projectId of await listEntries(fileSystem, PROJECTS_DIRECTORY)) {
+  const projectsPath = toAbsolutePath(fileSystem, PROJECTS_DIRECTORY);
+  const projectIds = (await fileSystem.exists(projectsPath))
+    ? await fileSystem.listDirectory(projectsPath)
+    : [];
+  for (const projectId of projectIds) {
     await removeStaleFiles(context, projectId);
   }
 }

@@ -9,7 +9,7 @@ import {AudioType, STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
 import {getRequiredBytes} from '../../utils/projects/requiredSpace';
 import {splitCompleted, transferProgressed} from '../slices/projects';
 import {createTrack, tracksAdded} from '../slices/tracks';
-import {downloadStem} from './downloadStem';
+import {downloadStem, getDownloadPath} from './downloadStem';
 import {fetchJob} from './pollJob';
 import {SplitError} from './SplitError';
 
@@ -32,9 +32,9 @@ async function listMissingStems(fileSystem, project, stems) {
   return stems.filter((_, index) => !isStored[index]);
 }
 
-async function storeStem(context, {stem, filePath, sampleRate, onProgress}) {
+async function storeStem(context, project, {stem, onProgress}) {
   const {services, signal} = context;
-  const flacPath = toAbsolutePath(services.fileSystem, `${filePath}.flac`);
+  const flacPath = getDownloadPath(services.fileSystem, project.id);
   try {
     await downloadStem(context, {
       stem,
@@ -43,8 +43,9 @@ async function storeStem(context, {stem, filePath, sampleRate, onProgress}) {
     });
     await importTrack(services, {
       sourcePath: flacPath,
-      filePath,
-      sampleRate,
+      filePath: getStemFilePath(project, stem.type),
+      sampleRate: project.sampleRate,
+      isExcludedFromBackup: true,
       onProgress: fraction =>
         onProgress(DOWNLOAD_SHARE + fraction * (1 - DOWNLOAD_SHARE)),
       signal,
@@ -70,12 +71,7 @@ async function storeMissingStems(context, project, stems) {
       throw new SplitError('insufficient_space', {reusable: 'job'});
     }
     reportProgress(0);
-    await storeStem(context, {
-      stem,
-      filePath: getStemFilePath(project, stem.type),
-      sampleRate: project.sampleRate,
-      onProgress: reportProgress,
-    });
+    await storeStem(context, project, {stem, onProgress: reportProgress});
     storedStemCount += 1;
   }
 }

@@ -16,6 +16,7 @@ import {
   transferProgressed,
   uploadStarted,
 } from '../slices/projects';
+import {selectProjectTracks} from '../slices/tracks/selectors';
 import {sendCleanupRequests} from './serverCleanup';
 import {SplitError} from './SplitError';
 
@@ -84,6 +85,17 @@ async function sendMissingParts(context, project, upload) {
   await Promise.all(Array.from({length: CONCURRENT_PART_COUNT}, drainQueue));
 }
 
+/** A stem that is being restored keeps its track, and so its mix settings. */
+function assignStemTrackIds(state, project) {
+  const tracks = selectProjectTracks(state, project.id);
+  return Object.fromEntries(
+    STEM_TYPES_BY_SPLIT_MODE[project.splitMode].map(type => [
+      type,
+      tracks.find(track => track.stemType === type)?.id ?? createId(),
+    ]),
+  );
+}
+
 async function startJob(context, project, {uploadId, durationMs}) {
   // The server checks the quota, so it must first learn of cancellations and
   // purchases that were made offline.
@@ -98,9 +110,7 @@ async function startJob(context, project, {uploadId, durationMs}) {
     sampleRate,
     audioType,
   });
-  const stemTrackIds = Object.fromEntries(
-    STEM_TYPES_BY_SPLIT_MODE[splitMode].map(type => [type, createId()]),
-  );
+  const stemTrackIds = assignStemTrackIds(context.getState(), project);
   const createdAt = new Date().toISOString();
   context.dispatch(
     jobCreated({projectId, jobId, createdAt, stemTrackIds, durationMs}),

@@ -70,6 +70,7 @@ export const {
   splitFailed,
   splitCancelled,
   splitRetried,
+  stemRestoreRequested,
 } = projectsSlice.actions;
 
 export default projectsSlice.reducer;

@@ -24,6 +24,7 @@ function enterStatus(project, status) {
   project.errorCode = null;
   project.estimatedRemainingMs = null;
   project.isRetrying = false;
+  project.isRestoringStems &&= status !== Ready;
 }
 
 /**
@@ -32,6 +33,7 @@ function enterStatus(project, status) {
  *   draft -> uploading -> queued <-> processing -> downloading -> ready
  *   any of the first five -> failed | cancelled
  *   failed | cancelled -> draft, or downloading when the job was kept
+ *   ready -> draft, to restore missing stems; cancelling that returns to ready
  */
 export const splitTransitions = {
   uploadStarted: createTransition([Draft, Uploading], (project, {uploadId}) => {
@@ -91,9 +93,18 @@ export const splitTransitions = {
     },
   ),
 
-  splitCancelled: createTransition(SPLITTING_STATUSES, (project, _, state) => {
-    enterStatus(project, Cancelled);
+  splitCancelled: createTransition(
+    [...SPLITTING_STATUSES, Failed],
+    (project, _, state) => {
+      releaseServerResources(state, project);
+      enterStatus(project, project.isRestoringStems ? Ready : Cancelled);
+    },
+  ),
+
+  stemRestoreRequested: createTransition([Ready], (project, _, state) => {
     releaseServerResources(state, project);
+    enterStatus(project, Draft);
+    project.isRestoringStems = true;
   }),
 
   splitRetried: createTransition([Failed, Cancelled], project => {

@@ -10,24 +10,16 @@ import {
 import {importTrack} from '../../../audio/import';
 import {ProjectStatus, SplitMode} from '../../../constants/project';
 import {createId} from '../../../utils/ids';
-import {
-  createCopyTitle,
-  getFileExtension,
-} from '../../../utils/projects/titles';
+import {createCopyTitle} from '../../../utils/projects/titles';
 import {selectSampleRate} from '../settings/selectors';
 import {createTrack, tracksAdded} from '../tracks';
 import {selectProjectTracks} from '../tracks/selectors';
 import {createProject, projectAdded, projectDeleted} from '.';
+import {getSourceFile} from './project';
 import {selectProjectById} from './selectors';
 
 const getDirectoryPath = (fileSystem, projectId) =>
   toAbsolutePath(fileSystem, getProjectDirectory(projectId));
-
-/** The user's file name never becomes part of a path; only its extension does. */
-function getSourceFile(projectId, originalPath) {
-  const extension = getFileExtension(originalPath) || 'audio';
-  return `${getProjectDirectory(projectId)}/source.${extension}`;
-}
 
 /**
  * Records `project` only after `writeFiles` has filled its directory and
@@ -170,6 +162,18 @@ export const deleteProject =
     } catch (error) {
       diagnostics.reportError(error);
     }
+  };
+
+/** Resolves with whether a stem's file is gone, as after restoring a device backup. */
+export const detectMissingStems =
+  projectId =>
+  async (dispatch, getState, {fileSystem}) => {
+    const existenceChecks = selectProjectTracks(getState(), projectId)
+      .filter(track => track.kind === 'stem')
+      .map(track =>
+        fileSystem.exists(toAbsolutePath(fileSystem, track.filePath)),
+      );
+    return (await Promise.all(existenceChecks)).includes(false);
   };
 
 /** @param {{durationMs: number, signal: AbortSignal}} options */

@@ -1,11 +1,17 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {ProjectStatus} from '../../../../constants/project';
 import {colors} from '../../../../constants/theme';
-import {projectRenamed} from '../../../../stores/slices/projects';
+import {useAsyncResult} from '../../../../hooks/useAsyncResult';
+import {useQuotaGate} from '../../../../hooks/useQuotaGate';
+import {
+  projectRenamed,
+  stemRestoreRequested,
+} from '../../../../stores/slices/projects';
 import {
   deleteProject,
+  detectMissingStems,
   duplicateProject,
 } from '../../../../stores/slices/projects/thunks';
 import AppText from '../../../common/AppText';
@@ -47,6 +53,14 @@ export default function ProjectActions({
 }) {
   const dispatch = useDispatch();
   const [isDuplicating, setIsDuplicating] = useState(false);
+  const runWithinQuota = useQuotaGate();
+  const {value: hasMissingStems} = useAsyncResult(
+    useCallback(
+      () => dispatch(detectMissingStems(project.id)),
+      [dispatch, project],
+    ),
+  );
+  const isReady = project.status === ProjectStatus.Ready;
   const closePanel = () => onPanelChange(null);
 
   function handleOpen() {
@@ -76,6 +90,13 @@ export default function ProjectActions({
     }
   }
 
+  function handleSplitAgain() {
+    closePanel();
+    runWithinQuota('split', () =>
+      dispatch(stemRestoreRequested({projectId: project.id})),
+    );
+  }
+
   function handleDelete() {
     closePanel();
     dispatch(deleteProject(project.id));
@@ -97,7 +118,15 @@ export default function ProjectActions({
           title="Rename"
           onPress={() => onPanelChange('rename')}
         />
-        {project.status === ProjectStatus.Ready && (
+        {isReady && hasMissingStems && (
+          <ActionRow
+            icon="refresh"
+            title="Split again"
+            description="Brings back the missing stems. Your takes and mix stay."
+            onPress={handleSplitAgain}
+          />
+        )}
+        {isReady && (
           <ActionRow
             icon="content-copy"
             title="Duplicate"

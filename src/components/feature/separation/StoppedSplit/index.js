@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {ProjectStatus} from '../../../../constants/project';
 import {colors} from '../../../../constants/theme';
 import {useRetrySplit} from '../../../../hooks/useRetrySplit';
 import {selectIsSubscribed} from '../../../../stores/slices/account/selectors';
+import {splitCancelled} from '../../../../stores/slices/projects';
 import {describeFailure} from '../../../../utils/projects/splitWording';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
@@ -20,6 +21,7 @@ const CANCELLED_STATE = {
 /** Shows why a failed or cancelled split stopped, and offers to retry it. */
 export default function StoppedSplit({project}) {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const retrySplit = useRetrySplit();
   const isSubscribed = useSelector(selectIsSubscribed);
   const isRefunded =
@@ -39,11 +41,19 @@ export default function StoppedSplit({project}) {
             icon="refresh"
             onPress={() => retrySplit(project)}
           />
-          <Button
-            variant="secondary"
-            label="Not now"
-            onPress={() => navigation.goBack()}
-          />
+          {project.isRestoringStems ? (
+            <Button
+              variant="secondary"
+              label="Open without stems"
+              onPress={() => dispatch(splitCancelled({projectId: project.id}))}
+            />
+          ) : (
+            <Button
+              variant="secondary"
+              label="Not now"
+              onPress={() => navigation.goBack()}
+            />
+          )}
         </>
       }>
       {project.status === ProjectStatus.Cancelled ? (
