@@ -299,6 +299,7 @@ const std::map<std::string, std::function<void(int)>> HANDLERS = {
     {"setTargetAtTime", setTargetAtTime},
     {"cancelScheduledValues", [](int id) { params.at(id)->cancelScheduledValues(readNumber()); }},
     {"render", render},
+    {"ignore", [](int) {}},
 };
 
 } // namespace harness

@@ -4,8 +4,8 @@ import {startCoreProcess} from './coreProcess';
 import {createHostNodeFactories, eventListeners} from './hostNodes';
 
 const DESTINATION_ID = 0;
-// The core's ring buffer of 1,024 entries keeps one free.
-const MAX_PENDING_GRAPH_CHANGES = 1023;
+// The core has two ring buffers of 1,024 entries, and each keeps one free.
+const MAX_PENDING_COUNT = 1023;
 
 /** The contexts of the current test, oldest first. */
 export const hostContexts = [];
@@ -40,10 +40,11 @@ export function createHostContext(sampleRate) {
   let analyserHistories = [];
   let analyserCount = 0;
   let pendingChangeCount = 0;
+  let pendingEventCount = 0;
   let currentFrame = 0;
 
   function sendGraphChange(...command) {
-    if (++pendingChangeCount > MAX_PENDING_GRAPH_CHANGES) {
+    if (++pendingChangeCount > MAX_PENDING_COUNT) {
       throw new Error(
         `${pendingChangeCount} pending graph changes would hang a phone`,
       );
@@ -51,9 +52,21 @@ export function createHostContext(sampleRate) {
     core.send(...command);
   }
 
+  /** A context that is not running applies these at once, without queuing them. */
+  function sendAudioEvent(...command) {
+    if (
+      context.state === 'running' &&
+      ++pendingEventCount > MAX_PENDING_COUNT
+    ) {
+      throw new Error(`A phone would drop audio event ${pendingEventCount}`);
+    }
+    core.send(...command);
+  }
+
   async function renderUntilEvent(frameCount) {
     core.send('render', DESTINATION_ID, frameCount);
     pendingChangeCount = 0;
+    pendingEventCount = 0;
     const [left, right, listenerIds, [enabledNodeCount], ...histories] =
       await core.readReply();
     renderedParts[0].push(left);
@@ -68,7 +81,7 @@ export function createHostContext(sampleRate) {
   const setState = state => async () => {
     context.state = state;
   };
-  const factories = createHostNodeFactories(core.send, sendGraphChange);
+  const factories = createHostNodeFactories(sendAudioEvent, sendGraphChange);
   const context = {
     ...factories,
     sampleRate,

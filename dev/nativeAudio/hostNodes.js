@@ -38,17 +38,11 @@ const encodeBuffer = ({channels, length}) => [
   ...channels,
 ];
 
-/** A parameter that keeps the value given to its node's constructor. */
-const createFixedParam = () => ({
-  checkCurveExclusion: () => ({status: 'success'}),
-  setValueAtTime() {},
-});
-
 /**
  * Returns the node factory methods of a host context.
  *
- * @param {Function} send Sends a command to the core.
- * @param {Function} sendGraphChange Sends one that counts toward the core's limit.
+ * @param {Function} send Sends an audio event, such as automation, to the core.
+ * @param {Function} sendGraphChange Sends a node creation or a connection.
  */
 export function createHostNodeFactories(send, sendGraphChange) {
   let lastId = 0;
@@ -68,23 +62,26 @@ export function createHostNodeFactories(send, sendGraphChange) {
     };
   }
 
-  function createParam(id, initialValue) {
+  function createParam(id, initialValue, sendEvent = send) {
     const param = {
-      ...createFixedParam(),
       id,
       isParam: true,
-    };
-    Object.defineProperty(param, 'value', {
-      get: () => initialValue,
-      set(value) {
-        send('setValue', id, value);
+      checkCurveExclusion: () => ({status: 'success'}),
+      get value() {
+        return initialValue;
       },
-    });
+      set value(value) {
+        sendEvent('setValue', id, value);
+      },
+    };
     for (const method of AUTOMATION_METHODS) {
-      param[method] = (...values) => send(method, id, ...values);
+      param[method] = (...values) => sendEvent(method, id, ...values);
     }
     return param;
   }
+
+  /** Keeps the value given to its node's constructor, but its events still count. */
+  const createFixedParam = () => createParam(0, 0, () => send('ignore', 0));
 
   function createSource(command, ...commandArguments) {
     const node = createNode(command, ...commandArguments);

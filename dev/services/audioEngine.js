@@ -11,7 +11,6 @@ export function createAudioEngineOn(webAudio) {
     AudioBuffer: webAudio.AudioBuffer,
     AudioBufferQueueSourceNode,
     BiquadFilterNode: webAudio.BiquadFilterNode,
-    ConstantSourceNode: webAudio.ConstantSourceNode,
     DelayNode: webAudio.DelayNode,
     GainNode: webAudio.GainNode,
     OfflineAudioContext: webAudio.OfflineAudioContext,

@@ -48,7 +48,6 @@ export function createAudioEngine() {
     AudioBuffer,
     AudioBufferQueueSourceNode,
     BiquadFilterNode,
-    ConstantSourceNode,
     DelayNode,
     GainNode,
     OfflineAudioContext,

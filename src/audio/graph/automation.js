@@ -46,7 +46,7 @@ export function createFader(nodes, layout) {
 
   function setGain(gain) {
     if (targetGain === null) {
-      node.gain.value = gain;
+      node.gain.setValueAtTime(gain, 0);
     } else if (gain !== targetGain) {
       glideTo(gain);
     }

@@ -4,9 +4,9 @@ import {isTrackAudible} from './trackSettings';
 import {createTrackStrip} from './trackStrip';
 
 /**
- * The native engine queues 1,024 node creations and connections between two
- * rendered blocks; one more hangs the caller. This many tracks fit with every
- * effect at its maximum, a source each, and the limiter.
+ * The native engine has two queues of 1,024 entries that only a rendered block
+ * empties. Too many nodes and connections hang the caller; too many other events
+ * are dropped. This many tracks fit with every effect, a source each and a limiter.
  */
 export const MAX_TRACKS_PER_BATCH = 6;
 

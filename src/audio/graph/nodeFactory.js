@@ -51,9 +51,8 @@ export function createNodeFactory(audioEngine, context) {
     });
   }
 
-  const silentSource = new audioEngine.ConstantSourceNode(context, {offset: 0});
-  const silence = silentSource.connect(createGain(0, MONO));
-  silentSource.start();
+  // Natively, a node that never had an input counts as a source that never ends.
+  const silence = createGain(0, MONO);
 
   return {
     audioEngine,

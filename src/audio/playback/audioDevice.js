@@ -22,7 +22,6 @@ export function createAudioDevice({services, sampleRate, sessionMode, attach}) {
   let idleRequest = null;
 
   async function open() {
-    // Starting a source starts the device, so the session's mode is set first.
     await audioSession.activate(sessionMode);
     if (!nodes) {
       const context = audioEngine.createContext(sampleRate);

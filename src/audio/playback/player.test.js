@@ -6,6 +6,7 @@ import {
   toFrames,
 } from '../../../dev/testing/audio/signals';
 import {toAbsolutePath} from '../files';
+import {MAX_TRACKS_PER_BATCH} from '../graph/mixGraph';
 
 const createTrack = (level, fields) => ({
   signals: [createConstant(level)],
@@ -40,24 +41,27 @@ test('a pause right after play leaves the player silent', async () => {
   expect(getPeak(left)).toBe(0);
 });
 
-test('plays 16 tracks with every effect', async () => {
-  const effects = {
-    micModelId: 'stage-dynamic',
-    delayMix: 10,
-    delayMs: 20,
-    delayFeedback: 90,
-    reverbMix: 10,
-    reverbSize: 0,
-  };
-  const {player, advanceTime, getOutput} = await createPlayerFixture(
-    Array(16).fill(createTrack(0.05, {...effects, seconds: 1})),
-  );
-  // The graph is built over several blocks, so the clock must run meanwhile.
-  await Promise.all([player.play(), advanceTime(0.2)]);
+test.each([MAX_TRACKS_PER_BATCH, 16])(
+  'plays %d tracks with every effect',
+  async trackCount => {
+    const effects = {
+      micModelId: 'stage-dynamic',
+      delayMix: 10,
+      delayMs: 20,
+      delayFeedback: 90,
+      reverbMix: 10,
+      reverbSize: 0,
+    };
+    const {player, advanceTime, getOutput} = await createPlayerFixture(
+      Array(trackCount).fill(createTrack(0.05, {...effects, seconds: 1})),
+    );
+    // The graph is built over several blocks, so the clock must run meanwhile.
+    await Promise.all([player.play(), advanceTime(0.2)]);
 
-  const [left] = await getOutput();
-  expect(getPeak(left)).toBeGreaterThan(0.01);
-});
+    const [left] = await getOutput();
+    expect(getPeak(left)).toBeGreaterThan(0.01);
+  },
+);
 
 describe('at the end of the last track', () => {
   const tracks = [

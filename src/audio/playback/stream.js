@@ -121,9 +121,16 @@ export function startStream({
     /** Returns the context frame at which the enqueued audio ends. */
     getBufferedEndFrame: () => toContextFrame(getBufferedFrames()),
 
-    /** @returns {import('./streamTiming').Anchor} Ignores a stall. */
-    getAnchor() {
-      const contextFrame = Math.max(nodes.getCurrentFrame(), startFrame);
+    /**
+     * Returns what plays `leadFrames` from now, ignoring any stall.
+     *
+     * @returns {import('./streamTiming').Anchor}
+     */
+    getAnchor(leadFrames) {
+      const contextFrame = Math.max(
+        nodes.getCurrentFrame() + leadFrames,
+        startFrame,
+      );
       const positionFrame = timelineMap.getPosition(
         toStreamFrame(contextFrame),
       );

@@ -241,3 +241,23 @@ describe('an underrun', () => {
     });
   });
 });
+
+test('a change takes effect even if a read lasts almost as long as a chunk', async () => {
+  const {player, tracks, fileSystem, advanceTime, getOriginFrame, getOutput} =
+    await createPlayerFixture(SIDE_BY_SIDE);
+  await player.play();
+  await advanceTime(1);
+  let unblockReads = blockReads(fileSystem);
+  player.setTracks(tracks.map(track => ({...track, startOffsetMs: 100})));
+  for (let readIndex = 0; readIndex < 2; readIndex++) {
+    await advanceTime(0.9);
+    unblockReads();
+    unblockReads = blockReads(fileSystem);
+  }
+  await advanceTime(0.3);
+
+  expectSignal(await getOutput(), noise, {
+    originFrame: getOriginFrame() + toFrames(0.1),
+    startFrame: toFrames(2.8),
+  });
+});

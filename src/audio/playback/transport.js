@@ -1,3 +1,4 @@
+import {roundUpToBlock} from '../graph/units';
 import {createMetronome} from './metronome';
 import {startStream} from './stream';
 import {planStream} from './streamPlan';
@@ -43,6 +44,8 @@ export function createTransport({
   let loading = null;
   // A further replacement waits for this one, so at most two streams hold audio.
   let isHandingOver = false;
+  // Grows while reads are so slow that playback outruns a replacement stream.
+  let anchorLeadFrames = 0;
 
   const isRunning = () => stream !== null || cue !== null;
   const shouldLoad = () => isStale && (stream ? !isHandingOver : cue !== null);
@@ -119,7 +122,7 @@ export function createTransport({
 
   async function loadStream() {
     const settings = getSettings();
-    const anchor = stream?.getAnchor();
+    const anchor = stream?.getAnchor(anchorLeadFrames);
     const {positionFrame} = anchor ?? cue;
     const plan = planStream({
       nodes,
@@ -138,8 +141,10 @@ export function createTransport({
     const timing = scheduleStart(plan, anchor);
     if (timing.offsetFrames > MAX_SKIPPED_CHUNK_FRACTION * plan.chunkFrames) {
       queues.stop(nodes.getNextFrame());
+      anchorLeadFrames += roundUpToBlock(plan.chunkFrames / 2);
       isStale = true;
     } else {
+      anchorLeadFrames = 0;
       replaceStream(plan, queues, timing);
     }
   }
@@ -190,7 +195,7 @@ export function createTransport({
     stop,
     reload,
     isRunning,
-    getAnchor: () => stream?.getAnchor(),
+    getAnchor: () => stream?.getAnchor(0),
     /** Returns the timeline frame that sounds now. Requires `isRunning()`. */
     getPosition: () => (stream ? stream.getPosition() : cue.positionFrame),
 
