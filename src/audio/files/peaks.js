@@ -1,6 +1,6 @@
 // A track's peaks file is a header (a four-character format code and the number
 // of base peaks) followed by a pyramid of levels, finest first. Each byte of a
-// level is the maximum of LEVEL_FACTOR bytes of the level before it.
+// level is the average of LEVEL_FACTOR bytes of the level before it.
 import {fromByteArray} from 'base64-js';
 
 import {getFourCc, readBytes, readDataView, setFourCc} from './bytes';
@@ -12,7 +12,7 @@ export const PEAKS_PER_SECOND = 100;
 const FORMAT_CODE = 'PKS1';
 const HEADER_BYTES = 8;
 const LEVEL_FACTOR = 4;
-// With fewer, a bar would show much of its neighbours' audio.
+// With fewer, a bar would show much of its neighbors' audio.
 const MIN_PEAKS_PER_BAR = 2;
 // A multiple of LEVEL_FACTOR, so that no group of peaks spans two blocks.
 const BLOCK_BYTES = 65_536;
@@ -35,19 +35,25 @@ function getLevels(baseCount) {
   return levels;
 }
 
-/** Takes the maximum of each `width` peaks, from the fractional index `start`. */
+/**
+ * Takes the root mean square of each `width` peaks, from the fractional index
+ * `start`. Their maximum would draw a mastered song as one solid block.
+ */
 export function reducePeaks(peaks, start, width, count) {
-  const maxima = new Uint8Array(count);
+  const averages = new Uint8Array(count);
   for (let group = 0; group < count; group++) {
     const groupStart = start + group * width;
+    const first = Math.max(Math.floor(groupStart), 0);
     const end = Math.min(Math.ceil(groupStart + width), peaks.length);
-    let maximum = 0;
-    for (let i = Math.max(Math.floor(groupStart), 0); i < end; i++) {
-      maximum = peaks[i] > maximum ? peaks[i] : maximum;
+    let squareSum = 0;
+    for (let index = first; index < end; index++) {
+      squareSum += peaks[index] * peaks[index];
     }
-    maxima[group] = maximum;
+    averages[group] = Math.round(
+      Math.sqrt(squareSum / Math.max(end - first, 1)),
+    );
   }
-  return maxima;
+  return averages;
 }
 
 async function appendCoarserLevel(fileSystem, path, {offset, count}) {
@@ -55,8 +61,8 @@ async function appendCoarserLevel(fileSystem, path, {offset, count}) {
     const length = Math.min(BLOCK_BYTES, count - start);
     const peaks = await readBytes(fileSystem, path, offset + start, length);
     const groupCount = Math.ceil(length / LEVEL_FACTOR);
-    const maxima = reducePeaks(peaks, 0, LEVEL_FACTOR, groupCount);
-    await fileSystem.appendBase64(path, fromByteArray(maxima));
+    const averages = reducePeaks(peaks, 0, LEVEL_FACTOR, groupCount);
+    await fileSystem.appendBase64(path, fromByteArray(averages));
   }
 }
 
