@@ -27,7 +27,43 @@ export const HELP_SECTIONS = [
   },
   {
     title: 'Mixing and practice',
-    topics: [],
+    topics: [
+      {
+        question: 'How do I remove or isolate the vocals?',
+        answer:
+          'Tap Karaoke to mute them, or Vocals only to hear them alone. Tap again to turn it off. On any track, M mutes it and S plays it alone.',
+      },
+      {
+        question: 'Where are pan and effects?',
+        answer:
+          "Tap a track's name to show its pan. FX opens its mic model, reverb and delay. Double-tap any slider to reset it. If the meter says CLIP, turn your loudest tracks down.",
+      },
+      {
+        question: 'How do I loop a section?',
+        answer:
+          'Tap the loop button, then drag the two handles on the ruler. They snap to the beat. For exact times, or to turn snapping off, tap the loop times below the tracks. Pinch the waveforms, or use the magnifiers, to zoom.',
+      },
+      {
+        question: 'Can I slow a song down or change its key?',
+        answer:
+          'Yes. Tap 1.0× above the tracks to set the speed from 0.5× to 1.5× and move the pitch by up to 12 semitones. Recording and export always use the original speed and key.',
+      },
+      {
+        question: 'How do the metronome and count-in work?',
+        answer:
+          'Tap the metronome and turn on Click. It follows the beats found in your song. If it feels too fast or slow, choose Half or Double, or set or tap your own tempo. Count-in plays four beats before playback starts.',
+      },
+      {
+        question: 'How do I move, trim or delete a take?',
+        answer:
+          'Tap the take, then drag it to move it, or drag its edges to trim it. The three dots beside its pan let you rename it, nudge it by as little as a millisecond, or delete it. Trimming never erases audio.',
+      },
+      {
+        question: 'Can I undo a change?',
+        answer:
+          'Yes. The arrows at the top undo and redo each change, including deleting a take, until you close the project.',
+      },
+    ],
   },
   {
     title: 'Plan and privacy',

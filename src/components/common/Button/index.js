@@ -24,15 +24,22 @@ export default function Button({
   style,
   ...touchableProps
 }) {
-  const color = variant === 'secondary' ? colors.text : colors.textOnAccent;
+  // A faded orange face would be muddy, so a disabled button is an outline.
+  const face = touchableProps.disabled ? 'secondary' : variant;
+  const color = face === 'secondary' ? colors.text : colors.textOnAccent;
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       onPress={isLoading ? undefined : onPress}
-      style={[styles.button, styles[variant], style]}
+      style={[
+        styles.button,
+        variant === 'primary' && styles.tall,
+        styles[face],
+        style,
+      ]}
       {...touchableProps}>
-      {variant === 'primary' && <Gloss />}
+      {face === 'primary' && <Gloss />}
       {isLoading && <ActivityIndicator color={color} />}
       {!isLoading && icon && <Icon name={icon} size={22} color={color} />}
       <AppText

@@ -12,7 +12,7 @@ export default StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },
-  primary: {minHeight: sizes.button},
+  tall: {minHeight: sizes.button},
   secondary: {borderWidth: 1, borderColor: colors.track},
   danger: {backgroundColor: colors.danger},
   label: {flexShrink: 1},
