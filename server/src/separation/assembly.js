@@ -42,7 +42,7 @@ async function readNextBlock(blocks) {
 async function* readStemBlocks(summaries, request) {
   const peak = Math.max(...summaries.map(summary => summary.mixturePeak));
   const gain = peak > MAX_UNSCALED_PEAK ? 1 / peak : 1;
-  const estimates = summaries[0].estimatedTypes.map(type =>
+  const estimates = STEM_TYPES_BY_MODE[request.mode].estimated.map(type =>
     readEstimate(type, request),
   );
   try {
@@ -101,10 +101,8 @@ async function describeStem(stem, directory) {
 export async function assembleStems(request) {
   const {rangeDirectories, mode, audioType, outputDirectory} = request;
   const summaries = await Promise.all(rangeDirectories.map(readRangeSummary));
-  const stems = [
-    ...summaries[0].estimatedTypes,
-    STEM_TYPES_BY_MODE[mode].residual,
-  ].map(type => ({
+  const {estimated, residual} = STEM_TYPES_BY_MODE[mode];
+  const stems = [...estimated, residual].map(type => ({
     type,
     fileName: `${type}.flac`,
     peaksFileName: `${type}.peaks`,

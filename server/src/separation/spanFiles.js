@@ -31,7 +31,6 @@ export function readJoinedStem(directories, type) {
 
 /**
  * @typedef {object} RangeSummary
- * @property {string[]} estimatedTypes The stems stored in the directory.
  * @property {number} mixturePeak
  * @property {import('../analysis/index.js').RangeFeatures} [features] For music.
  */

@@ -40,8 +40,8 @@ function measureBrightness(samples) {
 
 const stems = await separateExcerpt(-6);
 
-test('finds the voice, the drums and the bass of a band', () => {
-  for (const type of ['vocals', 'drums', 'bass']) {
+test('finds each instrument of a band', () => {
+  for (const type of ['vocals', 'drums', 'bass', 'guitar']) {
     const share = computeRms(stems[type]) / computeRms(stems.mixture);
     assert.ok(share > 0.2 && share < 0.8, `${type} has share=${share}`);
   }

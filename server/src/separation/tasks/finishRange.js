@@ -7,6 +7,7 @@ import {
   interleave,
   measurePeak,
 } from '../../audio/pcm.js';
+import {extractGuitar} from '../guitar/index.js';
 import {readMixture} from '../mixture.js';
 import {readJoinedStem, writeRangeSummary, writeStem} from '../spanFiles.js';
 import {isolateSpeech} from '../speech/index.js';
@@ -21,9 +22,13 @@ function computeOther({mixture, vocals, drums, bass}) {
   );
 }
 
-async function refineMusic(signals, {span}) {
+async function refineMusic(signals, {span, mode}) {
   const stems = {...signals, other: computeOther(signals)};
   const features = extractRangeFeatures({stems, startFrame: span.startFrame});
+  if (mode === 'full') {
+    // A model's own guitar stem takes precedence.
+    stems.guitar ??= await extractGuitar(stems);
+  }
   return {stems, features};
 }
 
@@ -50,18 +55,11 @@ export async function finishRange(request) {
   const signals = await readSignals(request);
   const refineStems = audioType === 'speech' ? refineSpeech : refineMusic;
   const {stems, features} = await refineStems(signals, request);
-  const estimatedTypes = STEM_TYPES_BY_MODE[mode].estimated.filter(
-    type => stems[type],
-  );
-  for (const type of estimatedTypes) {
+  for (const type of STEM_TYPES_BY_MODE[mode].estimated) {
     await writeStem(outputDirectory, type, interleave(stems[type]));
   }
   const mixturePeak = Math.max(...signals.mixture.map(measurePeak));
-  await writeRangeSummary(outputDirectory, {
-    estimatedTypes,
-    mixturePeak,
-    features,
-  });
+  await writeRangeSummary(outputDirectory, {mixturePeak, features});
   for (const directory of segmentDirectories) {
     await rm(directory, {recursive: true});
   }
