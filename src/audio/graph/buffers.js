@@ -33,3 +33,12 @@ export function createBuffer(audioEngine, channels, sampleRate) {
   writeChannels(buffer, channels, 0);
   return buffer;
 }
+
+/** Ramps `samples` down toward `edgeIndex`, which may lie outside the array. */
+export function fadeToEdge(samples, edgeIndex, fadeFrames) {
+  const endIndex = Math.min(samples.length, edgeIndex + fadeFrames);
+  const startIndex = Math.max(0, edgeIndex - fadeFrames);
+  for (let index = startIndex; index < endIndex; index++) {
+    samples[index] *= Math.abs(index - edgeIndex) / fadeFrames;
+  }
+}

@@ -1,19 +1,15 @@
 import {openPcmReader} from '../files';
-import {createSilentBuffer, getChannels, writeChannels} from '../graph/buffers';
+import {
+  createSilentBuffer,
+  fadeToEdge,
+  getChannels,
+  writeChannels,
+} from '../graph/buffers';
 import {msToFrames} from '../graph/units';
 import {getTrackSpan} from './trackTiming';
 
 /** Long enough to hide a cut in a waveform, too short to be heard as a fade. */
 export const EDGE_FADE_MS = 5;
-
-/** Ramps `samples` down toward `edgeIndex`, which may lie outside the array. */
-function fadeToEdge(samples, edgeIndex, fadeFrames) {
-  const endIndex = Math.min(samples.length, edgeIndex + fadeFrames);
-  const startIndex = Math.max(0, edgeIndex - fadeFrames);
-  for (let index = startIndex; index < endIndex; index++) {
-    samples[index] *= Math.abs(index - edgeIndex) / fadeFrames;
-  }
-}
 
 /** The uncut ends of a stem are not faded, so that stems sum to their source. */
 function getFadedEdges(track, {startFrame, endFrame}) {
