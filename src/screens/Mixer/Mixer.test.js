@@ -9,15 +9,16 @@ const STEMS = [{stemType: 'vocals'}, {stemType: 'bass'}];
 const TAKE = {id: 'take', kind: 'recording', name: 'Take 1', durationMs: 1000};
 const ANALYSIS = {bpm: 96, key: {tonic: 9, scale: 'minor'}, hasBeats: false};
 
+const listLabels = pattern =>
+  screen.queryAllByLabelText(pattern).map(({props}) => props['aria-label']);
+
 async function openMixer(project) {
   await renderApp(phone.services, {
     projects: [{id: 'song', durationMs: 4000, tracks: STEMS, ...project}],
   });
   fireEvent.press(await screen.findByText('Paper Lanterns'));
   await screen.findByRole('button', {name: 'Play'});
-  await waitFor(() =>
-    expect(screen.queryAllByLabelText(/^Loading /)).toHaveLength(0),
-  );
+  await waitFor(() => expect(listLabels(/^Loading /)).toEqual([]));
 }
 
 const getSlider = name => screen.getByRole('adjustable', {name});
@@ -41,9 +42,7 @@ async function startPlayback() {
 test('shows the pan of the selected track only', async () => {
   await openMixer({tracks: [...STEMS, TAKE]});
   await pressButton('Bass');
-  expect(screen.getAllByRole('adjustable', {name: / pan$/})).toEqual([
-    getSlider('Bass pan'),
-  ]);
+  expect(listLabels(/ pan$/)).toEqual(['Bass pan']);
 });
 
 test('offers no presets for a song that was not split', async () => {

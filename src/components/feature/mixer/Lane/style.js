@@ -61,6 +61,7 @@ export default StyleSheet.create({
     gap: spacing.sm,
     marginHorizontal: sizes.gutter,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: withOpacity(colors.warning, 0.1),
   },

@@ -1,6 +1,7 @@
 import {useDerivedValue} from 'react-native-reanimated';
 import {getClipRange} from '../../../../utils/mixer/takeTiming';
 import TimelineRange from '../TimelineRange';
+import styles from './style';
 
 /** Covers the audio that is trimmed off each end of a take. */
 export default function TrimShade({timeline, draftTiming, color}) {
@@ -15,8 +16,16 @@ export default function TrimShade({timeline, draftTiming, color}) {
   const style = {backgroundColor: color};
   return (
     <>
-      <TimelineRange timeline={timeline} range={before} style={style} />
-      <TimelineRange timeline={timeline} range={after} style={style} />
+      <TimelineRange
+        timeline={timeline}
+        range={before}
+        style={[style, styles.trimmedStart]}
+      />
+      <TimelineRange
+        timeline={timeline}
+        range={after}
+        style={[style, styles.trimmedEnd]}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {colors, sizes, withOpacity} from '../../../../constants/theme';
+import {BAR_PITCH} from '../../../common/Waveform';
 import {PLAYHEAD_OVERHANG} from '../Playhead';
 
 const PLAYHEAD_WIDTH = 2;
@@ -16,5 +17,8 @@ export default StyleSheet.create({
     borderLeftWidth: PLAYHEAD_WIDTH,
     borderColor: colors.text,
   },
+  // A take shorter than one bar would otherwise be shaded completely.
+  trimmedStart: {marginLeft: -BAR_PITCH},
+  trimmedEnd: {marginLeft: BAR_PITCH},
   loop: {backgroundColor: withOpacity(colors.accentSoft, 0.08)},
 });

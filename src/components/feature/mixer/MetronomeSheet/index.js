@@ -36,6 +36,8 @@ export default function MetronomeSheet({project, editor, isOpen, onClose}) {
             editor.editSettings('Metronome', {metronomeOn})
           }
         />
+      </SheetCard>
+      <SheetCard>
         <SwitchRow
           icon="timer-play-outline"
           title="Count-in"

@@ -1,4 +1,4 @@
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Chip from '../../../common/Chip';
 import IconButton from '../../../common/IconButton';
@@ -13,55 +13,53 @@ import {
 } from '../../../../stores/slices/mixHistory/thunks';
 import styles from './style';
 
-function HistoryButton({
-  projectId,
-  label,
-  selectStep,
-  createAction,
-  ...buttonProps
-}) {
+function HistoryButton({icon, label, step, action}) {
   const dispatch = useDispatch();
-  const step = useSelector(state => selectStep(state, projectId));
 
   function applyStep() {
-    dispatch(createAction(projectId));
+    dispatch(action);
     AccessibilityInfo.announceForAccessibility(`${label}: ${step.label}`);
   }
 
   return (
     <IconButton
-      {...buttonProps}
+      icon={icon}
       label={label}
       accessibilityHint={step?.label}
       size={22}
       disabled={!step}
       onPress={applyStep}
+      style={styles.historyButton}
     />
   );
 }
 
 /** With `isNarrow`, Export is an icon, which leaves room for the title. */
-export default function MixerHeader({project, isNarrow, onExport}) {
+export default function MixerHeader({
+  project: {id, title},
+  isNarrow,
+  onExport,
+}) {
+  const undoStep = useSelector(state => selectUndoStep(state, id));
+  const redoStep = useSelector(state => selectRedoStep(state, id));
   const ExportButton = isNarrow ? IconButton : Chip;
   return (
-    <ScreenHeader title={project.title}>
-      <View style={styles.history}>
+    <ScreenHeader title={title}>
+      {/* Redo appears on the left, so that Undo stays under the finger. */}
+      {redoStep && (
         <HistoryButton
-          projectId={project.id}
-          icon="undo"
-          label="Undo"
-          selectStep={selectUndoStep}
-          createAction={undoMixEdit}
-          style={styles.undo}
-        />
-        <HistoryButton
-          projectId={project.id}
           icon="redo"
           label="Redo"
-          selectStep={selectRedoStep}
-          createAction={redoMixEdit}
+          step={redoStep}
+          action={redoMixEdit(id)}
         />
-      </View>
+      )}
+      <HistoryButton
+        icon="undo"
+        label="Undo"
+        step={undoStep}
+        action={undoMixEdit(id)}
+      />
       <ExportButton
         icon="export-variant"
         label="Export"

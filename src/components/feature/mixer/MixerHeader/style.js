@@ -1,13 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../../../constants/theme';
 
-// An icon button is mostly padding, which its neighbors may overlap.
+// An icon button is mostly padding, so it needs no gap beside it.
 export default StyleSheet.create({
-  history: {
-    flexDirection: 'row',
-    marginLeft: -spacing.md,
-    marginRight: -spacing.xs,
-  },
-  undo: {paddingLeft: spacing.lg},
-  narrowExport: {marginRight: -spacing.sm},
+  historyButton: {marginLeft: -spacing.xs},
+  narrowExport: {marginLeft: -spacing.xs, marginRight: -spacing.sm},
 });

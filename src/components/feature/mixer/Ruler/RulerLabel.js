@@ -5,9 +5,13 @@ import {formatDuration} from '../../../../utils/format';
 import {convertTimeToX} from '../../../../utils/mixer/viewport';
 import styles from './style';
 
+/** Closer to the end than this, a centered label would run off the screen. */
+const MIN_END_DISTANCE = 12;
+
 /** A time centered over its tick. It is not on the canvas, which would stretch it. */
 export default function RulerLabel({timeline, timeMs}) {
-  const {viewport, width} = timeline;
+  const {viewport, width, durationMs, spanMs} = timeline;
+  const isNearEnd = ((durationMs - timeMs) / spanMs) * width < MIN_END_DISTANCE;
   const placement = useAnimatedStyle(() => {
     const x = convertTimeToX(timeMs, viewport.get(), width);
     return {
@@ -20,8 +24,7 @@ export default function RulerLabel({timeline, timeMs}) {
       style={[
         styles.label,
         timeMs === 0 && styles.firstLabel,
-        timeline.durationMs - timeMs < timeline.spanMs * 0.03 &&
-          styles.lastLabel,
+        isNearEnd && styles.lastLabel,
         placement,
       ]}>
       <AppText
