@@ -2,17 +2,29 @@ import {useEffect, useState} from 'react';
 import {openPeaksReader} from '../../audio/files';
 import {useServices} from '../../context/ServicesContext';
 import {cropCanvasToFile} from '../../utils/mixer/canvas';
+import {convertPeaksToLevels} from '../../utils/mixer/waveformLevels';
 
-// Stored peaks are square roots of amplitudes. This exponent restores some of
-// the contrast between loud and quiet passages and keeps quiet stems visible.
-const CONTRAST_EXPONENT = 1.3;
+/** About one screen of bars, from which the track's loudest is taken. */
+const OVERVIEW_BAR_COUNT = 100;
 
 /** Replaces unreadable peaks with a flat line; the audio may still play. */
 const SILENT_READER = {
-  readBars: async ({barCount}) => new Uint8Array(barCount),
+  readLevels: async ({barCount}) => Array(barCount).fill(0),
 };
 
-const convertPeakToLevel = peak => (peak / 255) ** CONTRAST_EXPONENT;
+async function openLevelsReader(fileSystem, filePath, durationMs) {
+  const {readBars} = await openPeaksReader(fileSystem, filePath);
+  const overview = await readBars({
+    startMs: 0,
+    endMs: durationMs,
+    barCount: OVERVIEW_BAR_COUNT,
+  });
+  const trackPeak = Math.max(...overview);
+  return {
+    readLevels: async canvas =>
+      convertPeaksToLevels(await readBars(canvas), trackPeak),
+  };
+}
 
 /**
  * Reads the bars of a track that lie on `canvas`. The previous drawing remains
@@ -30,21 +42,21 @@ export function useWaveformDrawing(
   const [drawing, setDrawing] = useState(null);
 
   useEffect(() => {
-    openPeaksReader(fileSystem, filePath).then(setReader, error => {
-      diagnostics.reportError(error);
-      setReader(SILENT_READER);
-    });
-  }, [fileSystem, diagnostics, filePath]);
+    openLevelsReader(fileSystem, filePath, durationMs).then(
+      setReader,
+      error => {
+        diagnostics.reportError(error);
+        setReader(SILENT_READER);
+      },
+    );
+  }, [fileSystem, diagnostics, filePath, durationMs]);
 
   useEffect(() => {
     let isCurrent = true;
     const fileCanvas = cropCanvasToFile(canvas, {startOffsetMs, durationMs});
-    reader?.readBars(fileCanvas).then(peaks => {
+    reader?.readLevels(fileCanvas).then(levels => {
       if (isCurrent) {
-        setDrawing({
-          canvas: fileCanvas,
-          levels: Array.from(peaks, convertPeakToLevel),
-        });
+        setDrawing({canvas: fileCanvas, levels});
       }
     }, diagnostics.reportError);
     return () => {
