@@ -13,6 +13,7 @@ export const CAPTURE_BLOCK_FRAMES = 2048;
 export async function createCaptureFile(fileSystem, {filePath, sampleRate}) {
   const path = toAbsolutePath(fileSystem, filePath);
   const runInOrder = createSerialQueue();
+  const pendingBlocks = [];
   await fileSystem.makeDirectory(getParentDirectory(path));
   await writeWavHeader(fileSystem, path, {
     sampleRate,
@@ -20,12 +21,20 @@ export async function createCaptureFile(fileSystem, {filePath, sampleRate}) {
     frameCount: 0,
   });
 
+  /** One write a block would fall ever further behind in a busy browser. */
+  async function writePendingBlocks() {
+    const samples = pendingBlocks
+      .splice(0)
+      .flatMap(block => Array.from(block, sample => clamp(sample, -1, 1)));
+    if (samples.length > 0) {
+      await fileSystem.appendBase64(path, encodePcmChannels([samples]));
+    }
+  }
+
   return {
-    append(samples) {
-      const base64 = encodePcmChannels([
-        samples.map(sample => clamp(sample, -1, 1)),
-      ]);
-      return runInOrder(() => fileSystem.appendBase64(path, base64));
+    append(block) {
+      pendingBlocks.push(block);
+      return runInOrder(writePendingBlocks);
     },
     /** Resolves once every earlier `append` has settled. */
     flush: () => runInOrder(() => {}),

@@ -26,7 +26,6 @@ const TOO_SHORT_NOTICE = {
 
 const NO_SPACE_NOTICE = {
   tone: 'error',
-  icon: 'harddisk-remove',
   title: 'Not enough space to record',
   message: `Recording needs ${formatByteSize(MIN_FREE_BYTES_TO_RECORD)} free. Delete a project or other files, then try again.`,
 };

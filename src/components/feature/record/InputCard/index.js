@@ -1,9 +1,8 @@
-import {View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {RecordingPhase} from '../../../../constants/recording';
 import {colors} from '../../../../constants/theme';
 import {useSessionField} from '../../../../hooks/record/useRecordingSession';
-import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
-import {useLayoutWidth} from '../../../../hooks/useLayoutWidth';
 import {getInputLevel} from '../../../../utils/record/inputLevel';
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
@@ -11,39 +10,41 @@ import Waveform, {BAR_PITCH, getBarCount} from '../../../common/Waveform';
 import LevelMeter from '../LevelMeter';
 import styles from './style';
 
-const WAVEFORM_HEIGHT = 72;
-const SHORT_WAVEFORM_HEIGHT = 36;
 const CAPTURED_PHASES = [RecordingPhase.Recording, RecordingPhase.Saving];
 
 /** The live waveform, which scrolls once it fills the card, over the level meter. */
 export default function InputCard({session}) {
   const peaks = useSessionField(session, 'peaks');
   const phase = useSessionField(session, 'phase');
-  const [width, handleLayout] = useLayoutWidth();
-  const height = useIsShortScreen() ? SHORT_WAVEFORM_HEIGHT : WAVEFORM_HEIGHT;
+  const [{width, height}, setLayout] = useState({width: 0, height: 0});
+  const isIdle = phase === RecordingPhase.Idle;
   const firstIndex = Math.max(peaks.length - getBarCount(width), 0);
   // The same scale as the Mixer's waveforms.
   const levels = peaks.slice(firstIndex).map(Math.sqrt);
 
   return (
     <Card style={styles.card}>
-      <View onLayout={handleLayout} style={[styles.waveform, {height}]}>
-        {phase === RecordingPhase.Idle ? (
+      <View
+        onLayout={event => setLayout(event.nativeEvent.layout)}
+        style={styles.waveform}>
+        {isIdle ? (
           <AppText variant="caption" color={colors.textSecondary} isCentered>
             Tap Arm to check your level
           </AppText>
         ) : (
-          <Waveform
-            levels={levels}
-            width={levels.length * BAR_PITCH}
-            height={height}
-            color={
-              CAPTURED_PHASES.includes(phase) ? colors.accent : colors.outline
-            }
-          />
+          <View style={StyleSheet.absoluteFill}>
+            <Waveform
+              levels={levels}
+              width={levels.length * BAR_PITCH}
+              height={height}
+              color={
+                CAPTURED_PHASES.includes(phase) ? colors.accent : colors.outline
+              }
+            />
+          </View>
         )}
       </View>
-      <LevelMeter width={width} {...getInputLevel(peaks)} />
+      <LevelMeter width={width} isOff={isIdle} {...getInputLevel(peaks)} />
     </Card>
   );
 }

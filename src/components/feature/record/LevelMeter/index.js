@@ -43,13 +43,15 @@ function describeLevel(levelDb, isClipping) {
   if (isClipping) {
     return 'Too loud';
   }
-  return levelDb > METER_FLOOR_DB ? `−${Math.ceil(-levelDb)} dB` : 'No signal';
+  return levelDb > METER_FLOOR_DB
+    ? `−${Math.max(Math.round(-levelDb), 1)} dB`
+    : 'No signal';
 }
 
-/** @param {{width: number, levelDb: number, isClipping: boolean}} props */
-export default function LevelMeter({width, levelDb, isClipping}) {
+/** @param {{width: number, isOff: boolean, levelDb: number, isClipping: boolean}} props */
+export default function LevelMeter({width, isOff, levelDb, isClipping}) {
   const litCount = Math.round((levelDb - METER_FLOOR_DB) / SEGMENT_DB);
-  const levelText = describeLevel(levelDb, isClipping);
+  const levelText = isOff ? 'Off' : describeLevel(levelDb, isClipping);
   return (
     <View
       accessible
