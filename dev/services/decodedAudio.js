@@ -2,6 +2,7 @@ import {encodePeak, PEAKS_PER_SECOND} from '../../src/audio/files';
 import {getSegmentPath} from '../../src/audio/files/paths';
 import {BYTES_PER_SAMPLE, writeWavHeader} from '../../src/audio/files/wav';
 import {throwIfAborted} from '../../src/utils/abort';
+import {splitRange} from '../../src/utils/splitRange';
 
 const BLOCK_SECONDS = 10;
 
@@ -17,13 +18,6 @@ const BLOCK_SECONDS = 10;
 export function createDecodeError(cause) {
   const error = new Error('The decoder rejected the file', {cause});
   return Object.assign(error, {code: 'decode_failed'});
-}
-
-function splitRange(start, end, length) {
-  return Array.from({length: Math.ceil((end - start) / length)}, (_, index) => [
-    start + index * length,
-    Math.min(start + (index + 1) * length, end),
-  ]);
 }
 
 function measurePeaks(samples, {sampleRate, channelCount}) {

@@ -1,3 +1,4 @@
+import {getExportsDirectory} from '../../../audio/export';
 import {getStagingDirectory} from '../../../audio/import';
 import {selectProjects} from '../projects/selectors';
 import {deleteProject} from '../projects/thunks';
@@ -17,4 +18,5 @@ export const deleteAllData =
     }
     await dispatch(deleteRecordingData());
     await fileSystem.remove(getStagingDirectory(fileSystem));
+    await fileSystem.remove(getExportsDirectory(fileSystem));
   };

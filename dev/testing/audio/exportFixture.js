@@ -1,0 +1,34 @@
+/* eslint-env jest */
+import {runExport} from '../../../src/audio/export';
+import {createNodeServices} from '../../services/node';
+import {planTestExport} from './planTestExport';
+import {writeSignalTrack} from './playerFixture';
+
+/** Gives each test of the calling file its own `services`. */
+export function setUpExportFixture() {
+  const fixture = {
+    /** Takes the fields of `writeSignalTrack`; a track lasts 1 s by default. */
+    writeTracks: trackFields =>
+      Promise.all(
+        trackFields.map((fields, index) =>
+          writeSignalTrack(fixture.services.fileSystem, {
+            id: `track-${index}`,
+            name: `Track ${index}`,
+            seconds: 1,
+            ...fields,
+          }),
+        ),
+      ),
+
+    async exportTracks(trackFields, {onProgress, signal, ...request} = {}) {
+      const tracks = await fixture.writeTracks(trackFields);
+      const plan = planTestExport(tracks, request);
+      return runExport(fixture.services, plan, {onProgress, signal});
+    },
+  };
+  beforeEach(() => {
+    fixture.services = createNodeServices();
+  });
+  afterEach(() => fixture.services.fileSystem.dispose());
+  return fixture;
+}
