@@ -17,8 +17,7 @@ export function createSharing(deliverFile) {
     sentFiles,
     shareFile: file => sendFile('shareSheet', file),
     isMasteringAppInstalled: async () => isMasteringAppInstalled,
-    sendToMasteringApp: async file =>
-      isMasteringAppInstalled && sendFile('masteringApp', file),
+    sendToMasteringApp: file => sendFile('masteringApp', file),
 
     simulateMasteringAppInstalled(isInstalled) {
       isMasteringAppInstalled = isInstalled;

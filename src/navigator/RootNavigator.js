@@ -3,6 +3,7 @@ import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useReducedMotion} from 'react-native-reanimated';
 import {colors} from '../constants/theme';
+import ExportScreen from '../screens/Export/Export.screen';
 import HelpScreen from '../screens/Help/Help.screen';
 import ImportScreen from '../screens/Import/Import.screen';
 import MixerScreen from '../screens/Mixer/Mixer.screen';
@@ -56,6 +57,7 @@ export default function RootNavigator() {
           <Stack.Group screenOptions={getScreenOptions('slide_from_bottom')}>
             <Stack.Screen name={Routes.Import} component={ImportScreen} />
             <Stack.Screen name={Routes.Record} component={RecordScreen} />
+            <Stack.Screen name={Routes.Export} component={ExportScreen} />
             <Stack.Screen name={Routes.Paywall} component={PaywallScreen} />
           </Stack.Group>
         </Stack.Navigator>

@@ -32,13 +32,22 @@ export function createSharing({androidPackage, iosUrlScheme}) {
       return iosUrlScheme !== '' && Linking.canOpenURL(`${iosUrlScheme}://`);
     },
 
-    /**
-     * Resolves with false if the file was not handed over. iOS cannot address
-     * one app, so there the user selects it in the share sheet.
-     */
-    sendToMasteringApp: ({path, mimeType}) =>
-      Platform.OS === 'android'
-        ? NativeAudioSupport.sendFileToPackage(path, mimeType, androidPackage)
-        : shareFile({path, mimeType}),
+    /** iOS cannot address one app, so there the user selects it in the share sheet. */
+    async sendToMasteringApp({path, mimeType}) {
+      if (Platform.OS !== 'android') {
+        await shareFile({path, mimeType});
+        return;
+      }
+      const isSent = await NativeAudioSupport.sendFileToPackage(
+        path,
+        mimeType,
+        androidPackage,
+      );
+      if (!isSent) {
+        throw new Error(
+          `Package ${androidPackage} does not accept ${mimeType}`,
+        );
+      }
+    },
   };
 }

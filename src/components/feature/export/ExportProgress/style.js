@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../constants/theme';
+
+export default StyleSheet.create({
+  card: {gap: spacing.md},
+  row: {flexDirection: 'row', gap: spacing.sm},
+});
