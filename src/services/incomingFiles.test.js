@@ -31,13 +31,31 @@ test('names an iOS launch file after its path', async () => {
 test('names a file shared with the running Android app after the fragment', async () => {
   const file = waitForFile(createIncomingFiles());
   const [, emitUrl] = Linking.addEventListener.mock.lastCall;
-  emitUrl({url: 'content://media/42#Take%201.wav'});
+  emitUrl({url: 'content://media/42#1000%3ATake%201.wav'});
   expect(await file).toEqual({uri: 'content://media/42', name: 'Take 1.wav'});
 });
 
-test('reads the launch URL for the first subscriber only', () => {
+test('does not repeat the launch file for a later subscriber', async () => {
   const incomingFiles = createIncomingFiles();
-  incomingFiles.subscribe(jest.fn());
-  incomingFiles.subscribe(jest.fn());
-  expect(Linking.getInitialURL).toHaveBeenCalledTimes(1);
+  const listener = jest.fn();
+  Linking.getInitialURL
+    .mockResolvedValueOnce('file:///Inbox/Demo.wav')
+    .mockResolvedValueOnce('file:///Inbox/Demo.wav');
+
+  incomingFiles.subscribe(listener);
+  incomingFiles.subscribe(listener);
+  await new Promise(setImmediate);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('receives the file that launches a second Android activity', async () => {
+  const incomingFiles = createIncomingFiles();
+  Linking.getInitialURL
+    .mockResolvedValueOnce('content://media/42#1000%3ADemo.wav')
+    .mockResolvedValueOnce('content://media/42#2000%3ADemo.wav');
+
+  await waitForFile(incomingFiles);
+
+  expect(await waitForFile(incomingFiles)).toMatchObject({name: 'Demo.wav'});
 });
