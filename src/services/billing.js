@@ -41,6 +41,10 @@ const OUTCOMES_BY_ERROR_CODE = {
   [ErrorCode.AlreadyOwned]: PurchaseOutcome.Purchased,
 };
 
+// StoreKit answers a repeated purchase with the existing transaction. By default
+// the library drops that event, and the purchase would never settle.
+const PURCHASE_LISTENER_OPTIONS = {dedupeTransactionIOS: false};
+
 /** Google Play's offer with one pricing phase: the plain recurring price. */
 function findBaseOffer(product) {
   return product.subscriptionOffers?.find(
@@ -70,7 +74,7 @@ async function purchaseProduct(product) {
           if (purchase.productId === product.id) {
             resolve(purchase);
           }
-        }),
+        }, PURCHASE_LISTENER_OPTIONS),
         purchaseErrorListener(reject),
       ];
       requestPurchase(buildPurchaseRequest(product)).catch(reject);
@@ -114,7 +118,8 @@ export function createBilling({productIds}) {
     // Google refunds a purchase that is unacknowledged after three days. A
     // finished subscription stays listed, so this need not wait for the server.
     if (!purchase.isAcknowledgedAndroid) {
-      await finishTransaction({purchase, isConsumable: false});
+      // After a failure the purchase is still valid, and the next call retries.
+      await finishTransaction({purchase, isConsumable: false}).catch(() => {});
     }
     const {productId, purchaseToken, expirationDateIOS} = purchase;
     return {

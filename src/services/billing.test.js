@@ -58,6 +58,7 @@ function purchaseWithEvent(eventName, event) {
 beforeEach(() => {
   jest.resetAllMocks();
   iap.fetchProducts.mockResolvedValue([PRODUCT]);
+  iap.finishTransaction.mockResolvedValue();
   iap.purchaseUpdatedListener.mockImplementation(createSubscriber('update'));
   iap.purchaseErrorListener.mockImplementation(createSubscriber('failure'));
 });
@@ -94,6 +95,13 @@ describe('purchase', () => {
     },
   );
 
+  test('listens for a transaction that StoreKit has already reported', async () => {
+    await purchaseWithEvent('update', PURCHASE);
+
+    const [, options] = iap.purchaseUpdatedListener.mock.lastCall;
+    expect(options).toEqual({dedupeTransactionIOS: false});
+  });
+
   test('rejects on any other error', async () => {
     const error = {code: 'network-error'};
 
@@ -126,6 +134,13 @@ describe('getEntitlement', () => {
       purchase: PURCHASE,
       isConsumable: false,
     });
+  });
+
+  test('is active although the acknowledgement fails', async () => {
+    iap.getAvailablePurchases.mockResolvedValue([PURCHASE]);
+    iap.finishTransaction.mockRejectedValue({code: 'network-error'});
+
+    expect(await billing.getEntitlement()).toMatchObject({active: true});
   });
 
   test('is inactive while the payment is pending', async () => {
