@@ -1,29 +1,38 @@
 import * as Sentry from '@sentry/react-native';
+import {
+  getBundleId,
+  getModel,
+  getSystemName,
+  getSystemVersion,
+} from 'react-native-device-info';
 import {redactEvent} from '../utils/redactEvent';
 
 /**
- * Crash and error reports. Nothing is collected outside `start` and `stop`,
- * which also start and close Sentry's native SDK.
+ * Reports JavaScript crashes and errors between `start` and `stop`.
  *
- * @param {{sentryDsn?: string}} config
+ * @param {{sentryDsn: string}} config
+ * @param {{version: string, buildNumber: string}} appInfo
  */
-export function createDiagnostics({sentryDsn}) {
+export function createDiagnostics({sentryDsn}, {version, buildNumber}) {
   return {
     start(installId) {
       Sentry.init({
         dsn: sentryDsn,
         beforeSend: redactEvent,
-        // Native crashes bypass beforeSend, so breadcrumbs (URLs, labels of
-        // tapped controls) and strings in memory must never be collected.
-        maxBreadcrumbs: 0,
-        enableAutoBreadcrumbTracking: false,
-        enableNetworkBreadcrumbs: false,
-        enableMemoryIntrospection: false,
-        enableAutoSessionTracking: false,
-        enableAutoPerformanceTracing: false,
+        // Events of the native SDKs bypass beforeSend, and the message of a Java
+        // or Objective-C exception can hold a path.
+        enableNative: false,
         sendClientReports: false,
+        release: `${getBundleId()}@${version}+${buildNumber}`,
+        dist: buildNumber,
+        initialScope: {
+          user: {id: installId},
+          contexts: {
+            device: {model: getModel()},
+            os: {name: getSystemName(), version: getSystemVersion()},
+          },
+        },
       });
-      Sentry.setUser({id: installId});
     },
     stop: () => Sentry.close(),
     reportError: error => Sentry.captureException(error),

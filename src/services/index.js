@@ -26,10 +26,11 @@ import {createStorage} from './storage';
  */
 
 export function createNativeServices() {
+  const appInfo = createAppInfo();
   const config = createConfig();
   const fileSystem = createFileSystem();
   return {
-    appInfo: createAppInfo(),
+    appInfo,
     archive: createArchive(),
     audioCodec: createAudioCodec(),
     audioEngine: createAudioEngine(),
@@ -37,7 +38,7 @@ export function createNativeServices() {
     billing: createBilling(config),
     clipboard: createClipboard(),
     config,
-    diagnostics: createDiagnostics(config),
+    diagnostics: createDiagnostics(config, appInfo),
     documents: createDocuments(fileSystem),
     fileSystem,
     incomingFiles: createIncomingFiles(fileSystem),
