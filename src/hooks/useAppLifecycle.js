@@ -6,12 +6,16 @@ import {useServices} from '../context/ServicesContext';
 import {syncAccount} from '../stores/slices/account/thunks';
 import {connectivityChanged, foregroundChanged} from '../stores/slices/device';
 import {selectSaveFailureCount} from '../stores/slices/device/selectors';
+import {selectIsTransferring} from '../stores/split/selectors';
+import {useKeepAwake} from './useKeepAwake';
 
-/** Feeds the device's events to the store, and reports a failed save. */
+/** Connects the store to the device for as long as the app is mounted. */
 export function useAppLifecycle() {
   const dispatch = useDispatch();
   const {billing, network} = useServices();
   const saveFailureCount = useSelector(selectSaveFailureCount);
+
+  useKeepAwake(useSelector(selectIsTransferring));
 
   useEffect(
     () =>
@@ -25,9 +29,11 @@ export function useAppLifecycle() {
   );
 
   useEffect(() => {
-    const listener = AppState.addEventListener('change', appState =>
-      dispatch(foregroundChanged(appState !== 'background')),
-    );
+    const reportState = appState =>
+      dispatch(foregroundChanged(appState !== 'background'));
+    // On Android the store outlives the activity, so its value can be stale.
+    reportState(AppState.currentState);
+    const listener = AppState.addEventListener('change', reportState);
     return () => listener.remove();
   }, [dispatch]);
 

@@ -10,6 +10,7 @@ import {createDiagnostics} from './diagnostics';
 import {createDocuments} from './documents';
 import {createFileSystem} from './fileSystem';
 import {createIncomingFiles} from './incomingFiles';
+import {createKeepAwake} from './keepAwake';
 import {createLinks} from './links';
 import {createMicrophonePermission} from './microphonePermission';
 import {createNetwork} from './network';
@@ -42,6 +43,7 @@ export function createNativeServices() {
     documents: createDocuments(fileSystem),
     fileSystem,
     incomingFiles: createIncomingFiles(fileSystem),
+    keepAwake: createKeepAwake(),
     links: createLinks(),
     microphonePermission: createMicrophonePermission(),
     network: createNetwork(),

@@ -5,6 +5,7 @@ import {createBilling} from '../billing';
 import {createConfig} from '../config';
 import {createDiagnostics} from '../diagnostics';
 import {createIncomingFiles} from '../incomingFiles';
+import {createKeepAwake} from '../keepAwake';
 import {createSplashScreen} from '../splashScreen';
 import {createAudioCodec} from './audioCodec';
 import {createAudioEngine} from './audioEngine';
@@ -35,6 +36,7 @@ export function createBrowserServices({apiUrl}) {
     documents: createDocuments(fileSystem),
     fileSystem,
     incomingFiles: createIncomingFiles(fileSystem),
+    keepAwake: createKeepAwake(),
     links: createLinks(),
     microphonePermission: createMicrophonePermission(),
     network: createNetwork(),

@@ -5,6 +5,7 @@ import {createBilling} from '../billing';
 import {createConfig} from '../config';
 import {createDiagnostics} from '../diagnostics';
 import {createIncomingFiles} from '../incomingFiles';
+import {createKeepAwake} from '../keepAwake';
 import {createNetwork} from '../network';
 import {createSharing} from '../sharing';
 import {createSplashScreen} from '../splashScreen';
@@ -37,6 +38,7 @@ export function createNodeServices({apiUrl} = {}) {
     documents: createDocuments(fileSystem),
     fileSystem,
     incomingFiles: createIncomingFiles(fileSystem),
+    keepAwake: createKeepAwake(),
     links: createLinks(),
     microphonePermission: createMicrophonePermission(),
     network: createNetwork(),
