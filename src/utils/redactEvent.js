@@ -20,7 +20,7 @@ const FRAME_FIELDS = [
   'platform',
 ];
 const MECHANISM_FIELDS = ['handled', 'type'];
-const DEVICE_FIELDS = ['family', 'free_memory', 'free_storage', 'model'];
+const DEVICE_FIELDS = ['model'];
 const OS_FIELDS = ['name', 'version'];
 
 const ERROR_CODE_PATTERN = /^[a-z_-]+$/i;

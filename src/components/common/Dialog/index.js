@@ -14,6 +14,7 @@ const FADE_MS = 160;
  * @param {string} props.title
  * @param {string} [props.message]
  * @param {boolean} [props.closesOnBackdrop] False protects typed text.
+ * @param {() => void} [props.onShow]
  * @param {() => void} props.onClose
  */
 export default function Dialog({
@@ -21,6 +22,7 @@ export default function Dialog({
   title,
   message,
   closesOnBackdrop = true,
+  onShow,
   onClose,
   children,
 }) {
@@ -34,6 +36,7 @@ export default function Dialog({
       backdropTransitionOutTiming={FADE_MS}
       backdropColor={colors.backdrop}
       backdropOpacity={opacities.backdrop}
+      onModalShow={onShow}
       onBackdropPress={closesOnBackdrop ? onClose : undefined}
       onBackButtonPress={onClose}>
       {/* The modal's own avoidKeyboard has no effect on Android. */}

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {colors} from '../../../constants/theme';
 import {
@@ -21,6 +21,7 @@ import styles from './style';
  * @param {() => void} props.onClose Also called after `onRename`.
  */
 export default function RenameDialog({isOpen, title, name, onRename, onClose}) {
+  const inputRef = useRef(null);
   const [text, setText] = useState(name);
   const error = getNameError(text);
 
@@ -43,11 +44,13 @@ export default function RenameDialog({isOpen, title, name, onRename, onClose}) {
       title={title}
       confirmLabel="Save"
       closesOnBackdrop={text === name}
+      // Inside a modal, autoFocus opens no keyboard on Android.
+      onShow={() => inputRef.current?.focus()}
       onConfirm={submitName}
       onClose={onClose}>
       <TextInput
         aria-label="Name"
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         keyboardAppearance="dark"
         returnKeyType="done"
@@ -59,7 +62,7 @@ export default function RenameDialog({isOpen, title, name, onRename, onClose}) {
       />
       <View style={styles.footer}>
         <AppText
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color={colors.danger}
           style={styles.error}>

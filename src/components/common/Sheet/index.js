@@ -14,6 +14,15 @@ import styles from './style';
 const ACTIVE_OFFSET_Y = [-10, 10];
 const FAIL_OFFSET_X = [-8, 8];
 
+// VoiceOver skips only the siblings of a modal view, here the screen behind.
+function Container({children}) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(props) {
   return (
     <BottomSheetBackdrop
@@ -82,6 +91,7 @@ export default function Sheet({isOpen, onClose, children}) {
       topInset={insets.top + sizes.touchTarget}
       activeOffsetY={ACTIVE_OFFSET_Y}
       failOffsetX={FAIL_OFFSET_X}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -90,7 +100,6 @@ export default function Sheet({isOpen, onClose, children}) {
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
           onAccessibilityEscape={onClose}
           style={[styles.content, {paddingBottom: insets.bottom + spacing.lg}]}>
           {children}

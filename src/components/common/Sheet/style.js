@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../../constants/theme';
 
 export default StyleSheet.create({
+  container: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
