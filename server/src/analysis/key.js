@@ -12,8 +12,8 @@ const SCALE_PROFILES = {
   minor: [4, 0, 2, 2.5, 0, 2, 0, 3, 1.5, 0.5, 2, 0.5],
 };
 
-/** Speech and noise put under 0.1 of their peaks on a semitone grid. */
-const MIN_TUNED_RATIO = 0.12;
+/** Speech and noise stay under 0.08 on the semitone grid; dense metal reaches 0.11. */
+const MIN_TUNED_RATIO = 0.09;
 
 /** Above the 0.6 that a single sustained note reaches. */
 const MIN_CORRELATION = 0.62;
