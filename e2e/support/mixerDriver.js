@@ -46,7 +46,9 @@ function createMixerDriver(page, app) {
     const y = box.y + box.height / 2;
     await page.mouse.down();
     await page.mouse.move(x, y);
-    await page.mouse.move(x + distance, y, {steps: 4});
+    await page.mouse.move(x + distance - 1, y, {steps: 4});
+    // In a browser, Gesture Handler drops the one move that leaves the view.
+    await page.mouse.move(x + distance, y);
   }
 
   return {

@@ -11,7 +11,11 @@ export default function StepperRow({label, valueText, onStep}) {
         {label}
       </AppText>
       <Stepper subject={label} onStep={onStep}>
-        <AppText aria-live="polite" isTabular isCentered style={styles.value}>
+        <AppText
+          accessibilityLiveRegion="polite"
+          isTabular
+          isCentered
+          style={styles.value}>
           {valueText}
         </AppText>
       </Stepper>
