@@ -14,9 +14,17 @@ async function playSongIntoMicrophone({page, record}) {
       const context = new AudioContext();
       const song = new Audio('/sample/song.m4a');
       const microphone = context.createMediaStreamDestination();
+      // The song's level hardly varies, so slow oscillators shape it into phrases.
+      const envelope = new GainNode(context, {gain: 0});
+      for (const frequency of [0.45, 0.7]) {
+        const oscillator = new OscillatorNode(context, {frequency});
+        oscillator.connect(envelope.gain);
+        oscillator.start();
+      }
+      song.volume = 0.8;
       context
         .createMediaElementSource(song)
-        .connect(new GainNode(context, {gain: 0.6}))
+        .connect(envelope)
         .connect(microphone);
       await song.play();
       return microphone.stream;

@@ -13,6 +13,12 @@ export const RecordingPhase = {
   Saving: 'saving',
 };
 
+/** The phases in which a take has passed the playhead. */
+export const CAPTURED_PHASES = [
+  RecordingPhase.Recording,
+  RecordingPhase.Saving,
+];
+
 export const StopReason = {
   Requested: 'requested',
   ScreenClosed: 'screenClosed',

@@ -34,9 +34,11 @@ export function createSessionState() {
     update,
     reset: phase => update({phase, peaks: [], elapsedMs: 0}),
 
-    addBlock(samples, changes) {
-      const peaks = [...state.peaks, getPeak(samples)].slice(-MAX_PEAK_COUNT);
-      update({...changes, peaks});
+    /** A change of `phase` restarts the peaks, so a take's exclude its count-in. */
+    addBlock(samples, {phase, elapsedMs} = state) {
+      const earlierPeaks = phase === state.phase ? state.peaks : [];
+      const peaks = [...earlierPeaks, getPeak(samples)].slice(-MAX_PEAK_COUNT);
+      update({phase, elapsedMs, peaks});
     },
 
     subscribe(listener) {

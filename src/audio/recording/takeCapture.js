@@ -28,6 +28,7 @@ export function createTakeCapture({
   let frameCount = 0;
   let nextLimitCheckMs = LIMIT_CHECK_INTERVAL_MS;
   let alignBlock = null;
+  let clockReference = null;
   let isStopped = false;
   let resolveStopReason;
   const stopReason = new Promise(resolve => {
@@ -87,7 +88,7 @@ export function createTakeCapture({
     if (capturedMs >= nextLimitCheckMs) {
       enforceLimits().catch(diagnostics.reportError);
     }
-    const clockReference = player.getClockReference();
+    clockReference ??= player.getClockReference();
     if (clockReference) {
       const alignment = alignBlock({capturedMs, contextTime, clockReference});
       publishAlignment(samples, alignment);

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {RecordingPhase} from '../../../../constants/recording';
+import {CAPTURED_PHASES, RecordingPhase} from '../../../../constants/recording';
 import {colors} from '../../../../constants/theme';
 import {useSessionField} from '../../../../hooks/record/useRecordingSession';
 import {getInputLevel} from '../../../../utils/record/inputLevel';
@@ -9,8 +9,6 @@ import Card from '../../../common/Card';
 import Waveform, {BAR_PITCH, getBarCount} from '../../../common/Waveform';
 import LevelMeter from '../LevelMeter';
 import styles from './style';
-
-const CAPTURED_PHASES = [RecordingPhase.Recording, RecordingPhase.Saving];
 
 /** The live waveform, which scrolls once it fills the card, over the level meter. */
 export default function InputCard({session}) {

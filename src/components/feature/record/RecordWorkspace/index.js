@@ -1,4 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
+import {CAPTURED_PHASES} from '../../../../constants/recording';
 import {useRecordingSession} from '../../../../hooks/record/useRecordingSession';
 import {useTakeRecorder} from '../../../../hooks/record/useTakeRecorder';
 import {recordingPreferencesChanged} from '../../../../stores/slices/recording';
@@ -49,7 +50,8 @@ export default function RecordWorkspace({project, isNewRecording, startMs}) {
   const {hasTake, notice} = recorder;
   const changePreferences = changes =>
     dispatch(recordingPreferencesChanged(changes));
-  const startText = `${hasTake ? 'started' : 'starts'} at ${formatPosition(startMs)}`;
+  const startVerb = CAPTURED_PHASES.includes(phase) ? 'started' : 'starts';
+  const startText = `${startVerb} at ${formatPosition(startMs)}`;
 
   return (
     <>
