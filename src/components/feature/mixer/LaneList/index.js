@@ -11,6 +11,8 @@ import {createZoomPinch} from '../timelineGestures';
 import TimelineToolbar from '../TimelineToolbar';
 import styles from './style';
 
+const TOOLBAR_HEIGHT = sizes.touchTarget;
+
 function useLaneLayout(tracks, width, height) {
   const {fontScale} = useWindowDimensions();
   const laneCount = tracks.length;
@@ -34,21 +36,17 @@ export default function LaneList({
 }) {
   const listRef = useRef(null);
   const [height, setHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const layout = useLaneLayout(
-    tracks,
-    timeline.width,
-    height - sizes.touchTarget,
-  );
+  const [lanesHeight, setLanesHeight] = useState(0);
+  const layout = useLaneLayout(tracks, timeline.width, height - TOOLBAR_HEIGHT);
 
   // A new take is the last lane, which may be below the visible ones.
   const isLastLaneSelected =
     tracks.length > 1 && selectedTrack === tracks.at(-1);
   useEffect(() => {
-    if (isLastLaneSelected) {
+    if (isLastLaneSelected && lanesHeight > height) {
       listRef.current.scrollToEnd();
     }
-  }, [isLastLaneSelected, contentHeight]);
+  }, [isLastLaneSelected, lanesHeight, height]);
 
   return (
     <GestureDetector gesture={createZoomPinch(timeline)} touchAction="pan-y">
@@ -57,7 +55,9 @@ export default function LaneList({
         <ScrollView
           ref={listRef}
           onLayout={event => setHeight(event.nativeEvent.layout.height)}
-          onContentSizeChange={(_, nextHeight) => setContentHeight(nextHeight)}
+          onContentSizeChange={(_, contentHeight) =>
+            setLanesHeight(contentHeight - TOOLBAR_HEIGHT)
+          }
           indicatorStyle="white">
           {tracks.map(track => (
             <Lane
