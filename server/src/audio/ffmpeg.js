@@ -7,8 +7,8 @@ import {CHANNEL_COUNT} from './pcm.js';
 const STALL_TIMEOUT_MS = 60_000;
 const MAX_STDERR_LENGTH = 2000;
 
-/** The program could not run, as with a missing shared library. */
-const LOADER_EXIT_CODES = [126, 127];
+/** 126 and 127: the program could not be loaded. 255: it handled SIGTERM. */
+const SYSTEM_EXIT_CODES = [126, 127, 255];
 
 /**
  * Demuxers that read only their own file; playlist formats are absent on
@@ -25,7 +25,7 @@ export class FfmpegExitError extends Error {
     );
     /** True when the machine is at fault, whatever the input was. */
     this.isSystemFault =
-      exitCode === null || LOADER_EXIT_CODES.includes(exitCode);
+      exitCode === null || SYSTEM_EXIT_CODES.includes(exitCode);
     if (stderr.includes('No space left on device')) {
       this.code = 'ENOSPC';
     }

@@ -3,8 +3,11 @@ import {createReadStream, existsSync} from 'node:fs';
 import {mkdir, rename, rm} from 'node:fs/promises';
 import {dirname} from 'node:path';
 import {pipeline} from 'node:stream/promises';
+import PQueue from 'p-queue';
 
 const HASH_CHUNK_BYTES = 1024 * 1024;
+
+const queuesByPath = new Map();
 
 /** Returns the SHA-256 of the file at `path`, in hexadecimal. */
 export async function hashFile(path) {
@@ -16,14 +19,7 @@ export async function hashFile(path) {
   return hash.digest('hex');
 }
 
-/**
- * Creates `path` atomically unless it exists. Racing callers each write their
- * own copy, so `writeContent` must always produce the same content.
- *
- * @param {string} path
- * @param {(temporaryPath: string) => Promise<void>} writeContent
- */
-export async function createFileOnce(path, writeContent) {
+async function createMissingFile(path, writeContent) {
   if (existsSync(path)) {
     return;
   }
@@ -35,4 +31,23 @@ export async function createFileOnce(path, writeContent) {
   } finally {
     await rm(temporaryPath, {force: true});
   }
+}
+
+/**
+ * Creates `path` atomically unless it exists. Calls in one process are serialized,
+ * but racing processes each write a copy, so `writeContent` must always produce
+ * the same content.
+ *
+ * @param {string} path
+ * @param {(temporaryPath: string) => Promise<void>} writeContent
+ */
+export function createFileOnce(path, writeContent) {
+  if (!queuesByPath.has(path)) {
+    const queue = new PQueue({concurrency: 1});
+    queue.on('idle', () => queuesByPath.delete(path));
+    queuesByPath.set(path, queue);
+  }
+  return queuesByPath
+    .get(path)
+    .add(() => createMissingFile(path, writeContent));
 }

@@ -1,4 +1,4 @@
-/** Peak resident memory of one pool process, rounded up. */
+/** Peak private memory of one pool process. */
 const OPTIMIZED_PROCESS_MIB = 1150;
 const UNOPTIMIZED_PROCESS_MIB = 3700;
 
