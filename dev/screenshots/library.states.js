@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {libraryFixtures} from '../../e2e/support/libraryDriver';
+import {colors} from '../../src/constants/theme';
 import {
   CORRUPT_RECORDING,
   createLongRecording,
@@ -35,18 +36,21 @@ const PROJECTS = [
   updatedAt: new Date(Date.now() - ageDays * DAY_MS).toISOString(),
 }));
 
+const waitForWaveform = page =>
+  page.locator(`path[stroke="${colors.accentSoft}"]`).waitFor();
+
 test('empty library', async ({app, capture}) => {
   await app.launch();
   await app.getText('No projects yet').waitFor();
   await capture('library-empty');
 });
 
-test('library list', async ({api, app, capture, library}) => {
+test('library list', async ({api, app, capture, library, page}) => {
   api.stallJobs(50);
   await app.launch({projects: PROJECTS});
   await library.openImport(SONG);
   await app.callService('network.simulateOnline', false);
-  await app.getText('Paper Lanterns').waitFor();
+  await waitForWaveform(page);
   await capture('import-offline');
 
   await app.tapButton('Split into 5 stems');
@@ -90,7 +94,7 @@ test('import', async ({app, capture, library, page}) => {
   await capture('import-unreadable');
 
   await library.pickFile(SONG);
-  await app.getText('Paper Lanterns').waitFor();
+  await waitForWaveform(page);
   await capture('import-chosen');
 
   await library.chooseOption('Vocals + instrumental');
@@ -107,7 +111,7 @@ test('import problems', async ({app, capture, library, page}) => {
     ...SONG,
     name: `${LONG_TITLE}.m4a`,
   });
-  await app.getText('Shared from another app').waitFor();
+  await waitForWaveform(page);
   await capture('import-shared');
 
   await app.callService('fileSystem.simulateFreeBytes', 12_000_000);
@@ -181,6 +185,7 @@ test('split failures', async ({app, capture, library}) => {
       title: `Basement jam ${index + 1}`,
       status: 'failed',
       errorCode,
+      jobId: errorCode === 'download_failed' ? 'kept-job' : null,
     })),
   });
   for (const [index, errorCode] of errorCodes.entries()) {

@@ -9,7 +9,7 @@ import {useState} from 'react';
  * @returns {{runAfterDiscard: (action: () => void) => void, dialogProps: object}}
  *   `dialogProps` go to a ConfirmDialog.
  */
-export function useDiscardGuard(hasUnsavedWork) {
+export function useDiscardGuard(hasUnsavedWork, onDiscard) {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState(null);
 
@@ -31,8 +31,12 @@ export function useDiscardGuard(hasUnsavedWork) {
   });
 
   function confirmDiscard() {
-    setPendingAction(null);
-    pendingAction?.();
+    // A second tap can land while the dialog fades.
+    if (pendingAction) {
+      setPendingAction(null);
+      onDiscard();
+      pendingAction();
+    }
   }
 
   return {

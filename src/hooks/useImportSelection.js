@@ -19,8 +19,9 @@ function createSelection(file, source) {
 }
 
 /**
- * Owns the file that the Import screen shows: inspects it, and removes it when
- * it is replaced or the screen closes without having moved it into a project.
+ * Owns and inspects the file that the Import screen shows. A picked or shared
+ * file is a copy, and is removed when it is replaced or the screen unmounts. A
+ * new recording exists nowhere else, so only `discardRecording` removes it.
  *
  * @param {{file?: {path: string, name: string}, source?: string}} routeParams
  */
@@ -29,6 +30,7 @@ export function useImportSelection({file, source}) {
   const [selection, setSelection] = useState(null);
   const [isPicking, setIsPicking] = useState(false);
   const path = selection?.path;
+  const hasRecording = selection?.source === 'recording';
 
   useEffect(() => {
     if (file) {
@@ -37,10 +39,10 @@ export function useImportSelection({file, source}) {
   }, [file, source]);
 
   useEffect(() => {
-    if (path) {
+    if (path && !hasRecording) {
       return () => services.fileSystem.remove(path);
     }
-  }, [path, services]);
+  }, [path, hasRecording, services]);
 
   const inspection = useAsyncResult(
     useCallback(
@@ -68,6 +70,11 @@ export function useImportSelection({file, source}) {
     }
   }
 
+  function discardRecording() {
+    setSelection(null);
+    services.fileSystem.remove(path);
+  }
+
   function getStatus() {
     if (isPicking || (path && !inspection.value && !inspection.error)) {
       return 'reading';
@@ -86,7 +93,8 @@ export function useImportSelection({file, source}) {
     /** Set while `status` is 'ready'. */
     audio: isPicking ? undefined : inspection.value,
     pickFile,
-    clearSelection: () => setSelection(null),
+    hasRecording,
+    discardRecording,
     setTitle: title => setSelection(current => ({...current, title})),
   };
 }

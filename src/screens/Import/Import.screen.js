@@ -15,20 +15,29 @@ import {useQuotaGate} from '../../hooks/useQuotaGate';
 import {Routes} from '../../navigator/config/routeName';
 
 export default function ImportScreen({navigation, route}) {
-  const {status, selection, audio, pickFile, clearSelection, setTitle} =
-    useImportSelection(route.params ?? {});
+  const {
+    status,
+    selection,
+    audio,
+    pickFile,
+    setTitle,
+    hasRecording,
+    discardRecording,
+  } = useImportSelection(route.params ?? {});
   const [splitMode, setSplitMode] = useState(SplitMode.Full);
   const [audioType, setAudioType] = useState(AudioType.Music);
   const {startImport, percent} = useProjectImport();
   const runWithinQuota = useQuotaGate();
-  // A picked or shared file is a copy; a new recording exists nowhere else.
-  const hasRecording = selection?.source === 'recording';
-  const {runAfterDiscard, dialogProps} = useDiscardGuard(hasRecording);
+  const {runAfterDiscard, dialogProps} = useDiscardGuard(
+    hasRecording,
+    discardRecording,
+  );
   const isImporting = percent !== null;
 
   function openFilePicker() {
-    // iOS cannot present the picker while the confirmation is still closing.
-    runAfterDiscard(hasRecording ? clearSelection : pickFile);
+    // iOS cannot present the picker while the confirmation is still closing, so
+    // after a discard it takes a second tap.
+    runAfterDiscard(hasRecording ? () => {} : pickFile);
   }
 
   function openRecorder() {

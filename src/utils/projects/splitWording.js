@@ -16,7 +16,7 @@ const OFFLINE_WORDINGS = {
   },
   [Uploading]: {
     title: 'Upload paused',
-    message: `${OFFLINE_UPLOAD_TEXT}, from where it stopped.`,
+    message: "It resumes when you're back online.",
   },
   [Queued]: OFFLINE_JOB_WORDING,
   [Processing]: OFFLINE_JOB_WORDING,
@@ -117,7 +117,7 @@ export function describeSplit(project, isOnline) {
   if (project.isRetrying) {
     return {
       title: 'Reconnecting',
-      message: "Our server is busy or out of reach. We'll keep trying.",
+      message: "No answer from our server. We'll keep trying.",
       icon: 'cloud-sync-outline',
       isPaused: true,
     };

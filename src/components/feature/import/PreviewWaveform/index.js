@@ -20,7 +20,12 @@ function computeLevels(peaks, barCount) {
 }
 
 /** Draws a flat line until the peaks are decoded, or if only the server can decode them. */
-export default function PreviewWaveform({path, width, height}) {
+export default function PreviewWaveform({
+  path,
+  width,
+  height,
+  color = colors.accentSoft,
+}) {
   const services = useServices();
   const barCount = getBarCount(width);
   const {value: peaks} = useAsyncResult(
@@ -39,7 +44,7 @@ export default function PreviewWaveform({path, width, height}) {
       levels={computeLevels(peaks ?? [], barCount)}
       width={width}
       height={height}
-      color={peaks ? colors.accentSoft : colors.outline}
+      color={peaks ? color : colors.outline}
     />
   );
 }

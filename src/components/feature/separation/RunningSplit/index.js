@@ -34,7 +34,7 @@ export default function RunningSplit({project, onCancel}) {
         />
         <AppText
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="title"
           isCentered
           style={styles.title}>
