@@ -4,6 +4,7 @@ import {
   openSettings,
   PERMISSIONS,
   request,
+  requestNotifications,
   RESULTS,
 } from 'react-native-permissions';
 
@@ -16,7 +17,14 @@ export function createMicrophonePermission() {
   return {
     isGranted: async () => (await check(PERMISSION)) === RESULTS.GRANTED,
     /** Resolves with whether it is granted, after a prompt if one is allowed. */
-    request: async () => (await request(PERMISSION)) === RESULTS.GRANTED,
+    async request() {
+      const isGranted = (await request(PERMISSION)) === RESULTS.GRANTED;
+      if (isGranted && Platform.OS === 'android') {
+        // A refusal only hides the recording notification and its Stop action.
+        await requestNotifications();
+      }
+      return isGranted;
+    },
     openSettings: () => openSettings('application'),
   };
 }
