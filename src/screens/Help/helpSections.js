@@ -66,6 +66,21 @@ export const HELP_SECTIONS = [
     ],
   },
   {
+    title: 'Recording and export',
+    topics: [
+      {
+        question: 'How do I record over a song?',
+        answer:
+          'In the Mixer, move the playhead to where you come in and tap the red microphone. Put on headphones, pick a mic model, tap Arm to check your level, then tap the red button. The take becomes a new track, and you can change its mic model later under FX.',
+      },
+      {
+        question: 'Why does my take sound late?',
+        answer:
+          'Some headphones, Bluetooth ones above all, add more delay than they report. Select the take, tap the three dots, choose Move and trim, and lower Position until it sits on the beat. If every take is late, lower Take timing on the Record screen.',
+      },
+    ],
+  },
+  {
     title: 'Plan and privacy',
     topics: [
       {
@@ -80,7 +95,12 @@ export const HELP_SECTIONS = [
       {
         question: 'What happens to my audio?',
         answer:
-          'Projects and takes live on this phone only and are not part of its cloud backup, so export what you want to keep. A file that you split is sent to our server without its name, and deleted within 24 hours. There are no accounts: we know you only by a random install ID.',
+          'Your projects live on this phone. A file that you split is sent to our server without its name, and deleted within 24 hours. There are no accounts: we know you only by a random install ID.',
+      },
+      {
+        question: 'Are my projects backed up?',
+        answer:
+          'An iPhone backup holds your imported songs and takes, but not the stems, which are large. After a restore, choose Split again in the Library. Android does not back up projects, so export what you want to keep.',
       },
     ],
   },

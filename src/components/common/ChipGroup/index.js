@@ -18,7 +18,7 @@ export default function ChipGroup({label, options, value, onChange, disabled}) {
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (
         <Chip
-          key={option.label}
+          key={option.value}
           role="radio"
           label={option.label}
           isSelected={option.value === value}

@@ -3,5 +3,9 @@ import {colors, spacing} from '../../../constants/theme';
 
 export default StyleSheet.create({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  option: {backgroundColor: colors.control, borderColor: colors.control},
+  option: {
+    maxWidth: '100%',
+    backgroundColor: colors.control,
+    borderColor: colors.control,
+  },
 });
