@@ -10,6 +10,7 @@ import TargetPicker from '../../components/feature/export/TargetPicker';
 import {useExportPlan} from '../../hooks/export/useExportPlan';
 import {useExportTask} from '../../hooks/export/useExportTask';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {selectProjectById} from '../../stores/slices/projects/selectors';
 import {selectProjectTracks} from '../../stores/slices/tracks/selectors';
 
@@ -25,6 +26,7 @@ export default function ExportScreen({route}) {
   const {task, startExport, cancelExport} = useExportTask(plan);
   const isRendering = task.status === 'rendering';
   const {dialogProps} = useDiscardGuard(isRendering);
+  useKeepAwake(isRendering);
   const choiceProps = {choices, disabled: isRendering, onChange: changeChoices};
 
   return (

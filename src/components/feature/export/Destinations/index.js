@@ -18,7 +18,7 @@ function DestinationButton({sendFile, failureTitle, ...buttonProps}) {
       showToast({
         tone: 'error',
         title: failureTitle,
-        message: 'Try again, or send it somewhere else.',
+        message: 'Try again, or close this screen and export again.',
       });
     } finally {
       setIsSending(false);

@@ -11,12 +11,23 @@ import Row from '../../../common/Row';
 import SwitchRow from '../../../common/SwitchRow';
 import styles from './style';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function describeOutput(plan) {
   const {label} = SAMPLE_RATE_OPTIONS.find(
     ({value}) => value === plan.sampleRate,
   );
   const byteCount = estimateOutputBytes(plan);
-  return byteCount > 0 ? `${label} · ${formatByteSize(byteCount)}` : label;
+  const size = formatByteSize(byteCount).replace(' ', NO_BREAK_SPACE);
+  return byteCount > 0 ? `${label} · ${size}` : label;
+}
+
+function describeLoop({startMs, endMs}, {format, isLoopOnly}) {
+  const region = `${formatPosition(startMs)} to ${formatPosition(endMs)}`;
+  // An AAC encoder pads both ends of the audio.
+  return isLoopOnly && format === 'm4a'
+    ? `${region}. Choose WAV to loop it without a gap.`
+    : region;
 }
 
 /**
@@ -54,7 +65,7 @@ export default function ExportOptions({
         <SwitchRow
           icon="repeat"
           title="Loop region only"
-          description={`${formatPosition(loop.startMs)} to ${formatPosition(loop.endMs)}`}
+          description={describeLoop(loop, choices)}
           value={choices.isLoopOnly}
           disabled={disabled}
           onChange={isLoopOnly => onChange({isLoopOnly})}
