@@ -13,7 +13,6 @@ import {
   createConstant,
   createImpulse,
   createSine,
-  SAMPLE_RATE,
   toFrames,
 } from '../../../dev/testing/audio/signals';
 import {createLimiter, LIMITER_LATENCY_FRAMES} from '../graph/limiter';

@@ -1,5 +1,6 @@
 import {seedState} from '../../../../dev/testing/seedState';
 import {setUpTestPhone} from '../../../../dev/testing/testPhone';
+import {getExportsDirectory} from '../../../audio/export';
 import {PROJECTS_DIRECTORY, toAbsolutePath} from '../../../audio/files';
 import {createStagingPath} from '../../../audio/import/staging';
 import {selectIsSubscribed} from '../account/selectors';
@@ -86,6 +87,16 @@ describe('deleteAllData', () => {
     await store.dispatch(deleteAllData());
 
     expect(await fileSystem.exists(path)).toBe(false);
+  });
+
+  test('removes cached exports', async () => {
+    const {fileSystem} = phone.services;
+    const exportsDirectory = getExportsDirectory(fileSystem);
+    await fileSystem.makeDirectory(exportsDirectory);
+
+    await store.dispatch(deleteAllData());
+
+    expect(await fileSystem.exists(exportsDirectory)).toBe(false);
   });
 
   test('resets the settings', async () => {
