@@ -25,7 +25,7 @@ export default function ExportScreen({route}) {
   );
   const {task, startExport, cancelExport} = useExportTask(plan);
   const isRendering = task.status === 'rendering';
-  const {dialogProps} = useDiscardGuard(isRendering);
+  const {dialogProps} = useDiscardGuard(isRendering, cancelExport);
   useKeepAwake(isRendering);
   const choiceProps = {choices, disabled: isRendering, onChange: changeChoices};
 
