@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {useDispatch} from 'react-redux';
 import {splitRetried} from '../stores/slices/projects';
-import {useQuotaGate} from './useQuotaGate';
+import {useQuotaGate} from './account/useQuotaGate';
 
 /** @returns {(project: object) => void} Restarts a failed or cancelled split. */
 export function useRetrySplit() {

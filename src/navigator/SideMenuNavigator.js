@@ -1,7 +1,7 @@
 import {createDrawerNavigator} from '@react-navigation/drawer';
 import SideMenu from '../components/feature/menu/SideMenu';
 import {useTakeRecovery} from '../hooks/record/useTakeRecovery';
-import {useIncomingFiles} from '../hooks/useIncomingFiles';
+import {useIncomingFiles} from '../hooks/import/useIncomingFiles';
 import LibraryScreen from '../screens/Library/Library.screen';
 import {Routes} from './config/routeName';
 

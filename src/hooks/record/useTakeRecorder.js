@@ -15,7 +15,7 @@ import {
   MICROPHONE_FAILURE_NOTICE,
   SAVE_FAILURE_NOTICE,
 } from '../../utils/record/notices';
-import {useQuotaGate} from '../useQuotaGate';
+import {useQuotaGate} from '../account/useQuotaGate';
 
 /** An interrupted take keeps the screen open, so that its notice outlasts a call. */
 function shouldLeaveScreen({stopReason, savedTake}) {

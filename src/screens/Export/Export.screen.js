@@ -9,7 +9,7 @@ import ExportOptions from '../../components/feature/export/ExportOptions';
 import TargetPicker from '../../components/feature/export/TargetPicker';
 import {useExportPlan} from '../../hooks/export/useExportPlan';
 import {useExportTask} from '../../hooks/export/useExportTask';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useDiscardGuard} from '../../hooks/import/useDiscardGuard';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {selectProjectById} from '../../stores/slices/projects/selectors';
 import {selectProjectTracks} from '../../stores/slices/tracks/selectors';

@@ -8,10 +8,10 @@ import SelectedFile from '../../components/feature/import/SelectedFile';
 import SourceButtons from '../../components/feature/import/SourceButtons';
 import SplitModePicker from '../../components/feature/import/SplitModePicker';
 import {AudioType, SplitMode} from '../../constants/project';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {useImportSelection} from '../../hooks/useImportSelection';
-import {useProjectImport} from '../../hooks/useProjectImport';
-import {useQuotaGate} from '../../hooks/useQuotaGate';
+import {useDiscardGuard} from '../../hooks/import/useDiscardGuard';
+import {useImportSelection} from '../../hooks/import/useImportSelection';
+import {useProjectImport} from '../../hooks/import/useProjectImport';
+import {useQuotaGate} from '../../hooks/account/useQuotaGate';
 import {Routes} from '../../navigator/config/routeName';
 
 export default function ImportScreen({navigation, route}) {

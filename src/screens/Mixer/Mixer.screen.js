@@ -5,7 +5,7 @@ import Screen from '../../components/common/Screen';
 import ScreenBody from '../../components/common/ScreenBody';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import MixerWorkspace from '../../components/feature/mixer/MixerWorkspace';
-import {useQuotaGate} from '../../hooks/useQuotaGate';
+import {useQuotaGate} from '../../hooks/account/useQuotaGate';
 import {Routes} from '../../navigator/config/routeName';
 import {selectProjectById} from '../../stores/slices/projects/selectors';
 import {selectProjectTracks} from '../../stores/slices/tracks/selectors';

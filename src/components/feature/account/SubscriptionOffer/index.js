@@ -7,8 +7,8 @@ import {
   PLANS,
 } from '../../../../constants/account';
 import {colors} from '../../../../constants/theme';
-import {usePlans} from '../../../../hooks/usePlans';
-import {usePurchase} from '../../../../hooks/usePurchase';
+import {usePlans} from '../../../../hooks/account/usePlans';
+import {usePurchase} from '../../../../hooks/account/usePurchase';
 import {selectIsSubscriptionExpired} from '../../../../stores/slices/account/selectors';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';

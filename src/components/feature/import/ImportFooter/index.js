@@ -5,8 +5,8 @@ import {
   STEM_TYPES_BY_SPLIT_MODE,
 } from '../../../../constants/project';
 import {colors} from '../../../../constants/theme';
-import {useImportProblem} from '../../../../hooks/useImportProblem';
-import {useQuotaGate} from '../../../../hooks/useQuotaGate';
+import {useImportProblem} from '../../../../hooks/import/useImportProblem';
+import {useQuotaGate} from '../../../../hooks/account/useQuotaGate';
 import {
   selectFreeSplitsLeft,
   selectIsSubscribed,

@@ -4,7 +4,7 @@ import {useDispatch} from 'react-redux';
 import {ProjectStatus} from '../../../../constants/project';
 import {colors} from '../../../../constants/theme';
 import {useAsyncResult} from '../../../../hooks/useAsyncResult';
-import {useQuotaGate} from '../../../../hooks/useQuotaGate';
+import {useQuotaGate} from '../../../../hooks/account/useQuotaGate';
 import {stemRestoreRequested} from '../../../../stores/slices/projects';
 import {
   detectMissingStems,

@@ -1,9 +1,9 @@
 import {useCallback, useEffect, useState} from 'react';
-import {inspectAudio} from '../audio/import';
-import {showToast} from '../components/common/ToastHost';
-import {useServices} from '../context/ServicesContext';
-import {createTitleFromFileName} from '../utils/projects/titles';
-import {useAsyncResult} from './useAsyncResult';
+import {inspectAudio} from '../../audio/import';
+import {showToast} from '../../components/common/ToastHost';
+import {useServices} from '../../context/ServicesContext';
+import {createTitleFromFileName} from '../../utils/projects/titles';
+import {useAsyncResult} from '../useAsyncResult';
 
 /**
  * @typedef {object} ImportSelection

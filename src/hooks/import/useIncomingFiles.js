@@ -1,9 +1,9 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {showToast} from '../components/common/ToastHost';
-import {useServices} from '../context/ServicesContext';
-import {Routes} from '../navigator/config/routeName';
-import {UNREADABLE_FILE_PROBLEM} from '../utils/projects/importProblems';
+import {showToast} from '../../components/common/ToastHost';
+import {useServices} from '../../context/ServicesContext';
+import {Routes} from '../../navigator/config/routeName';
+import {UNREADABLE_FILE_PROBLEM} from '../../utils/projects/importProblems';
 
 /**
  * Opens Import for audio that another app shares. Mount it once, in the stack's

@@ -1,10 +1,10 @@
 import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
-import {useServices} from '../context/ServicesContext';
-import {selectIsForeground} from '../stores/slices/device/selectors';
-import {selectSampleRate} from '../stores/slices/settings/selectors';
-import {findImportProblem} from '../utils/projects/importProblems';
-import {useAsyncResult} from './useAsyncResult';
+import {useServices} from '../../context/ServicesContext';
+import {selectIsForeground} from '../../stores/slices/device/selectors';
+import {selectSampleRate} from '../../stores/slices/settings/selectors';
+import {findImportProblem} from '../../utils/projects/importProblems';
+import {useAsyncResult} from '../useAsyncResult';
 
 /**
  * What blocks importing `audio` in `splitMode`, or null. Free space is read

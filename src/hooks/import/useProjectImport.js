@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {UnreadableAudioError} from '../audio/import';
-import {showToast} from '../components/common/ToastHost';
-import {useServices} from '../context/ServicesContext';
-import {importProject} from '../stores/slices/projects/thunks';
-import {UNREADABLE_FILE_PROBLEM} from '../utils/projects/importProblems';
-import {getProjectRoute} from '../utils/projects/projectRoute';
+import {UnreadableAudioError} from '../../audio/import';
+import {showToast} from '../../components/common/ToastHost';
+import {useServices} from '../../context/ServicesContext';
+import {importProject} from '../../stores/slices/projects/thunks';
+import {UNREADABLE_FILE_PROBLEM} from '../../utils/projects/importProblems';
+import {getProjectRoute} from '../../utils/projects/projectRoute';
 
 const SAVE_PROBLEM = {
   title: "Couldn't save this project",

@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {PurchaseOutcome} from '../constants/account';
-import {purchasePlan, restorePurchase} from '../stores/slices/account/thunks';
+import {PurchaseOutcome} from '../../constants/account';
+import {
+  purchasePlan,
+  restorePurchase,
+} from '../../stores/slices/account/thunks';
 
 // The Paywall shows a notice only while the user is not subscribed, so after a
 // completed purchase it means that the server refused the receipt.

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
-import {PLANS} from '../constants/account';
-import {useServices} from '../context/ServicesContext';
+import {PLANS} from '../../constants/account';
+import {useServices} from '../../context/ServicesContext';
 
 const PLAN_ORDER = Object.keys(PLANS);
 

@@ -1,8 +1,8 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
 import {useStore} from 'react-redux';
-import {Routes} from '../navigator/config/routeName';
-import {selectIsWithinQuota} from '../stores/slices/account/selectors';
+import {Routes} from '../../navigator/config/routeName';
+import {selectIsWithinQuota} from '../../stores/slices/account/selectors';
 
 /**
  * @returns {(actionKind: 'split' | 'recording', action: () => void) => void}
