@@ -1,12 +1,4 @@
-import {createAppInfo} from '../appInfo';
-import {createArchive} from '../archive';
-import {createAudioSession} from '../audioSession';
-import {createBilling} from '../billing';
-import {createConfig} from '../config';
-import {createDiagnostics} from '../diagnostics';
-import {createIncomingFiles} from '../incomingFiles';
-import {createKeepAwake} from '../keepAwake';
-import {createSplashScreen} from '../splashScreen';
+import {createCommonServices} from '../common';
 import {createAudioCodec} from './audioCodec';
 import {createAudioEngine} from './audioEngine';
 import {createClipboard} from './clipboard';
@@ -22,27 +14,21 @@ import {createStorage} from './storage';
 /** The stand-ins of the preview and the end-to-end tests. */
 export function createBrowserServices({apiUrl}) {
   const fileSystem = createFileSystem();
-  const storage = createStorage();
+  const common = createCommonServices({
+    apiUrl,
+    fileSystem,
+    storage: createStorage(),
+  });
   return {
-    appInfo: createAppInfo(),
-    archive: createArchive(fileSystem),
+    ...common,
     audioCodec: createAudioCodec(fileSystem),
     audioEngine: createAudioEngine(),
-    audioSession: createAudioSession(),
-    billing: createBilling(storage),
     clipboard: createClipboard(),
-    config: createConfig({apiUrl}),
-    diagnostics: createDiagnostics(),
     documents: createDocuments(fileSystem),
-    fileSystem,
-    incomingFiles: createIncomingFiles(fileSystem),
-    keepAwake: createKeepAwake(),
     links: createLinks(),
     microphonePermission: createMicrophonePermission(),
     network: createNetwork(),
     recorder: createRecorder(fileSystem),
     sharing: createSharing(),
-    splashScreen: createSplashScreen(),
-    storage,
   };
 }

@@ -1,14 +1,6 @@
-import {createAppInfo} from '../appInfo';
-import {createArchive} from '../archive';
-import {createAudioSession} from '../audioSession';
-import {createBilling} from '../billing';
-import {createConfig} from '../config';
-import {createDiagnostics} from '../diagnostics';
-import {createIncomingFiles} from '../incomingFiles';
-import {createKeepAwake} from '../keepAwake';
+import {createCommonServices} from '../common';
 import {createNetwork} from '../network';
 import {createSharing} from '../sharing';
-import {createSplashScreen} from '../splashScreen';
 import {createAudioCodec} from './audioCodec';
 import {createAudioEngine} from './audioEngine';
 import {createClipboard} from './clipboard';
@@ -22,29 +14,22 @@ import {createStorage} from './storage';
 /** The stand-ins of Jest tests. `fileSystem.dispose()` removes their files. */
 export function createNodeServices({apiUrl} = {}) {
   const audioEngine = createAudioEngine();
-  const audioSession = createAudioSession();
   const fileSystem = createFileSystem();
-  const storage = createStorage();
+  const common = createCommonServices({
+    apiUrl,
+    fileSystem,
+    storage: createStorage(),
+  });
   return {
-    appInfo: createAppInfo(),
-    archive: createArchive(fileSystem),
+    ...common,
     audioCodec: createAudioCodec(fileSystem),
     audioEngine,
-    audioSession,
-    billing: createBilling(storage),
     clipboard: createClipboard(),
-    config: createConfig({apiUrl}),
-    diagnostics: createDiagnostics(),
     documents: createDocuments(fileSystem),
-    fileSystem,
-    incomingFiles: createIncomingFiles(fileSystem),
-    keepAwake: createKeepAwake(),
     links: createLinks(),
     microphonePermission: createMicrophonePermission(),
     network: createNetwork(),
-    recorder: createRecorder({audioEngine, audioSession, fileSystem}),
+    recorder: createRecorder({...common, audioEngine}),
     sharing: createSharing(),
-    splashScreen: createSplashScreen(),
-    storage,
   };
 }
