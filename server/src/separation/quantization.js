@@ -23,21 +23,23 @@ function distributeExcess(stems, index, excess) {
   }
 }
 
+/** Math.round branches, which makes it several times slower on audio. */
+const roundHalfUp = value => Math.floor(value + 0.5);
+
 function roundSamples(samples, scale) {
   const rounded = new Int32Array(samples.length);
   for (let index = 0; index < samples.length; index++) {
-    // Math.round branches, which makes it several times slower on audio.
-    rounded[index] = Math.floor(samples[index] * scale + 0.5);
+    rounded[index] = roundHalfUp(samples[index] * scale);
   }
   return rounded;
 }
 
 /** Returns `estimate` in 16 bits, and subtracts that from `remainder`. */
 function quantizeEstimate(remainder, estimate, scale) {
-  const rounded = roundSamples(estimate.subarray(0, remainder.length), scale);
+  const length = Math.min(estimate.length, remainder.length);
   const stem = new Int16Array(remainder.length);
-  for (let index = 0; index < rounded.length; index++) {
-    const sample = clampToInt16(rounded[index]);
+  for (let index = 0; index < length; index++) {
+    const sample = clampToInt16(roundHalfUp(estimate[index] * scale));
     stem[index] = sample;
     remainder[index] -= sample;
   }

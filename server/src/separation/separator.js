@@ -69,6 +69,7 @@ async function separateRange(pool, model, request) {
   await pool.runTask(
     'finishRange',
     {
+      ...model,
       mixturePath,
       span: mergeSpans(segments),
       segmentDirectories: inputs.map(input => input.outputDirectory),

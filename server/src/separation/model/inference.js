@@ -29,6 +29,8 @@ export function createSession({path, threadCount, executionProvider}) {
     intraOpNumThreads: threadCount,
     // Memory patterns allocate a second arena block and gain no speed.
     enableMemPattern: false,
+    // Attention weights underflow, and denormals triple its time on Intel CPUs.
+    extra: {session: {set_denormal_as_zero: '1'}},
   });
 }
 

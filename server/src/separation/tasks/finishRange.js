@@ -12,6 +12,7 @@ import {readMixture} from '../mixture.js';
 import {readJoinedStem, writeRangeSummary, writeStem} from '../spanFiles.js';
 import {isolateSpeech} from '../speech/index.js';
 import {STEM_TYPES_BY_MODE} from '../stemTypes.js';
+import {loadModel} from './separateSegment.js';
 
 function computeOther({mixture, vocals, drums, bass}) {
   return mixture.map((channel, index) =>
@@ -52,6 +53,8 @@ async function readSignals({mixturePath, span, segmentDirectories, types}) {
  */
 export async function finishRange(request) {
   const {segmentDirectories, mode, audioType, outputDirectory} = request;
+  // A process's first session fixes its denormal mode, so HTDemucs loads first.
+  await loadModel(request.sessionOptions);
   const signals = await readSignals(request);
   const refineStems = audioType === 'speech' ? refineSpeech : refineMusic;
   const {stems, features} = await refineStems(signals, request);
