@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {getProgressProps} from '../../../utils/accessibility';
 import styles from './style';
 
 /** @param {{percent: number, label: string}} props */
@@ -8,14 +9,7 @@ export default function ProgressBar({percent, label}) {
     width: withTiming(`${percent}%`),
   }));
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}
-      style={styles.track}>
+    <View {...getProgressProps({label, percent})} style={styles.track}>
       <Animated.View style={[styles.fill, fillStyle]} />
     </View>
   );

@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {BackHandler, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -56,18 +57,20 @@ export default function Sheet({isOpen, onClose, children}) {
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
+  // The portal is above the navigator, so it would cover a pushed screen.
+  const isVisible = useIsFocused() && isOpen;
 
   useEffect(() => {
-    if (isOpen) {
+    if (isVisible) {
       modalRef.current.present();
     } else if (isPresentedRef.current) {
       modalRef.current.dismiss();
     }
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
+    isPresentedRef.current = isVisible;
+  }, [isVisible]);
 
   useEffect(() => {
-    if (!isOpen) {
+    if (!isVisible) {
       return;
     }
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -75,7 +78,7 @@ export default function Sheet({isOpen, onClose, children}) {
       return true;
     });
     return () => listener.remove();
-  }, [isOpen, onClose]);
+  }, [isVisible, onClose]);
 
   function handleDismiss() {
     if (isPresentedRef.current) {

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {colors} from '../../../constants/theme';
 import {useLayoutWidth} from '../../../hooks/useLayoutWidth';
-import {getAdjustableProps} from '../../../utils/adjustable';
+import {getAdjustableProps} from '../../../utils/accessibility';
 import styles, {THUMB_SIZE} from './style';
 import {useSliderGesture} from './useSliderGesture';
 
