@@ -78,6 +78,16 @@ export const HELP_SECTIONS = [
         answer:
           'Some headphones, Bluetooth ones above all, add more delay than they report. Select the take, tap the three dots, choose Move and trim, and lower Position until it sits on the beat. If every take is late, lower Take timing on the Record screen.',
       },
+      {
+        question: 'How do I export a mix or stems?',
+        answer:
+          'In the Mixer, tap Export. Choose Full mix, Each stem or Selected track, and WAV or M4A. When the file is ready, share it, save it to Files, or send it to the mastering app. Exported tracks all start at zero, so they line up in a DAW.',
+      },
+      {
+        question: 'How do I cut a sample?',
+        answer:
+          'Loop the section in the Mixer, tap Export and turn on Loop region only. Choose WAV, so that it repeats without a gap.',
+      },
     ],
   },
   {
