@@ -122,6 +122,17 @@ describe('a count-in', () => {
     ]);
   });
 
+  test('follows the playback speed', async () => {
+    const {player, play, advanceTime, getClickTimesMs} = await createFixture({
+      isOn: false,
+    });
+    player.setPractice({speed: 0.5, pitchSemitones: 0});
+    await play({countIn: true});
+    await advanceTime(4.5);
+
+    expect(await getClickTimesMs()).toEqual([-4000, -3000, -2000, -1000]);
+  });
+
   test('holds the playhead until it ends', async () => {
     const {player, play, advanceTime} = await createFixture({});
     await play({countIn: true});

@@ -54,10 +54,9 @@ export function createTransport({
 
   /** Schedules the clicks, and returns the timing of the stream that follows them. */
   function playCountIn(plan) {
-    const leads = metronome.getCountInLeads(
-      getSettings().metronome,
-      plan.timelineMap.getPosition(0),
-    );
+    const leads = metronome
+      .getCountInLeads(getSettings().metronome, plan.timelineMap.getPosition(0))
+      .map(timelineFrames => Math.round(timelineFrames / plan.stretch.speed));
     const timing = getStartTiming(nodes, plan, leads[0]);
     metronome.playCountIn(leads, timing.startFrame);
     countInTiming = timing;
