@@ -1,4 +1,4 @@
-// Any free text can quote a title or a path, and no pattern recognises every
+// Any free text can quote a title or a path, and no pattern recognizes every
 // title. Events are therefore rebuilt from these lists of safe fields.
 const EVENT_FIELDS = [
   'debug_meta',

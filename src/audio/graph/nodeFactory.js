@@ -1,5 +1,5 @@
 // Every node of a graph is created here, so that each workaround for a defect of
-// react-native-audio-api's native engine has one home. A browser needs none.
+// react-native-audio-api's native engine is written once. A browser needs none.
 import {msToFrames} from './units';
 
 const STEREO = {channelCount: 2};

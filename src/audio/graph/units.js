@@ -3,6 +3,8 @@ export const BLOCK_FRAMES = 128;
 
 export const dbToGain = decibels => 10 ** (decibels / 20);
 
+export const gainToDb = gain => 20 * Math.log10(gain);
+
 export const msToFrames = (milliseconds, sampleRate) =>
   Math.round((milliseconds * sampleRate) / 1000);
 

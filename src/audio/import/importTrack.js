@@ -7,6 +7,7 @@ import {
 } from '../files/paths';
 import {writePeaks} from '../files/peaks';
 import {listSegmentPaths, removeTrackFiles} from '../files/trackFiles';
+import {framesToMs} from '../graph/units';
 import {decodeAudio} from './decodeAudio';
 
 /** Moves the first segment last, so that its presence proves a whole track. */
@@ -49,7 +50,7 @@ export async function importTrack(services, {filePath, ...options}) {
     await writePeaks(fileSystem, filePath, peaksPath);
     await fileSystem.remove(peaksPath);
     await moveSegments(fileSystem, outputPath, path);
-    const durationMs = Math.round((frameCount / options.sampleRate) * 1000);
+    const durationMs = Math.round(framesToMs(frameCount, options.sampleRate));
     return {filePath, channelCount, frameCount, durationMs};
   } catch (error) {
     await removeTrackFiles(fileSystem, filePath);

@@ -1,4 +1,5 @@
 import {readWavHeader} from '../files/wav';
+import {framesToMs} from '../graph/units';
 import {readAiffHeader} from './aiff';
 import {readCafHeader} from './caf';
 import {detectContainer} from './container';
@@ -33,7 +34,7 @@ async function describeAudio({fileSystem, audioCodec}, path) {
   }
   const layout = await readHeader(fileSystem, path);
   validateLayout(layout);
-  const durationMs = (layout.frameCount / layout.sampleRate) * 1000;
+  const durationMs = framesToMs(layout.frameCount, layout.sampleRate);
   return layout.encoding
     ? {durationMs, isDecodable: true, pcmLayout: layout}
     : audioCodec.probe(path).catch(() => ({durationMs, isDecodable: false}));

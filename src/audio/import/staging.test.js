@@ -13,7 +13,7 @@ afterEach(() => fileSystem.dispose());
 test.each([
   ['ДЕМО #1 100%.MP3', 'mp3'],
   ['../夜の歌.AIFF', 'aif'],
-  ['mislabelled.mp3', 'm4a'],
+  ['mislabeled.mp3', 'm4a'],
   ['no extension', 'flac'],
 ])('stages "%s" under a generated %s name', async (name, extension) => {
   const path = createToneFile(fileSystem, `a.${extension}`);

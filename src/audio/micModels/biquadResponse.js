@@ -1,3 +1,5 @@
+import {dbToGain, gainToDb} from '../graph/units';
+
 /**
  * Returns the analog prototype of a Web Audio biquad as the coefficients of
  * 1, s and s², where s is normalized to the filter's frequency.
@@ -11,7 +13,7 @@ function getPrototype({type, Q, gain = 0}) {
       return {
         numerator: type === 'lowpass' ? [1, 0, 0] : [0, 0, 1],
         // Web Audio states the Q of these two types in decibels.
-        denominator: [1, 10 ** (-Q / 20), 1],
+        denominator: [1, dbToGain(-Q), 1],
       };
     case 'peaking':
       return {
@@ -42,5 +44,5 @@ export function getBiquadGainDb(filter, frequencyHz, sampleRate) {
   const getMagnitude = ([constant, linear, quadratic]) =>
     Math.hypot(constant - quadratic * ratio ** 2, linear * ratio);
   const {numerator, denominator} = getPrototype(filter);
-  return 20 * Math.log10(getMagnitude(numerator) / getMagnitude(denominator));
+  return gainToDb(getMagnitude(numerator) / getMagnitude(denominator));
 }

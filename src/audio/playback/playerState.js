@@ -1,3 +1,5 @@
+import {createObservableState} from '../../utils/observableState';
+
 /**
  * @typedef {object} PlayerState
  * @property {boolean} isPlaying True from `play` on, loading and count-in included.
@@ -5,40 +7,26 @@
  * @property {string[]} missingTrackIds Tracks whose file cannot be read.
  */
 
-/** Holds the observable part of a player. */
+/** Holds a PlayerState. */
 export function createPlayerState() {
-  const listeners = new Set();
-  /** @type {PlayerState} */
-  let state = {isPlaying: false, isCountingIn: false, missingTrackIds: []};
-
-  /** Notifies the listeners. The state keeps its identity if no field changes. */
-  function update(changes) {
-    if (Object.keys(changes).some(key => changes[key] !== state[key])) {
-      state = {...state, ...changes};
-    }
-    listeners.forEach(listener => listener(state));
-  }
+  const state = createObservableState({
+    isPlaying: false,
+    isCountingIn: false,
+    missingTrackIds: [],
+  });
 
   return {
-    getState: () => state,
-    update,
+    ...state,
 
     setTrackStatus(trackId, isReadable) {
-      const {missingTrackIds} = state;
+      const {missingTrackIds} = state.getState();
       if (missingTrackIds.includes(trackId) === isReadable) {
-        update({
+        state.update({
           missingTrackIds: isReadable
             ? missingTrackIds.filter(id => id !== trackId)
             : [...missingTrackIds, trackId],
         });
       }
-    },
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
     },
   };
 }

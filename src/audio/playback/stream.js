@@ -1,6 +1,6 @@
 import {clamp} from '../../utils/clamp';
 
-// Rides out a slow disk or a busy JavaScript thread for about three seconds.
+// Absorbs a slow disk or a busy JavaScript thread for about three seconds.
 const BUFFERED_CHUNK_COUNT = 4;
 // A new stream overlaps the previous one, and a drag soon replaces it too.
 const INITIAL_CHUNK_COUNT = 2;
@@ -16,7 +16,7 @@ const INITIAL_CHUNK_COUNT = 2;
  * @param {import('./streamPlan').StreamPlan} options.plan
  * @param {import('./streamTiming').StreamTiming} options.timing
  * @param {() => void} options.onProgress Called about twice a second.
- * @param {() => void} options.onUnderrun The queues ran dry and must be replaced.
+ * @param {() => void} options.onUnderrun The queues ran empty and must be replaced.
  * @param {() => void} options.onEnded
  */
 export function startStream({

@@ -49,7 +49,7 @@ test('reads a stem unchanged, with silence around it', async () => {
 });
 
 test.each([250, -250])(
-  'places the file at an offset of %d ms',
+  'positions the file at an offset of %d ms',
   async startOffsetMs => {
     const samples = await readSamples(await writeTrack({startOffsetMs}));
 

@@ -1,4 +1,5 @@
 import {RecordingPhase} from '../../constants/recording';
+import {createObservableState} from '../../utils/observableState';
 
 // More bars than the live waveform shows on any screen.
 const MAX_PEAK_COUNT = 400;
@@ -18,32 +19,25 @@ function getPeak(samples) {
   return Math.min(peak, 1);
 }
 
-/** Holds the observable part of a recording session. */
+/** Holds a SessionState. */
 export function createSessionState() {
-  const listeners = new Set();
-  /** @type {SessionState} */
-  let state = {phase: RecordingPhase.Idle, peaks: [], elapsedMs: 0};
-
-  function update(changes) {
-    state = {...state, ...changes};
-    listeners.forEach(listener => listener());
-  }
+  const {getState, update, subscribe} = createObservableState({
+    phase: RecordingPhase.Idle,
+    peaks: [],
+    elapsedMs: 0,
+  });
 
   return {
-    getState: () => state,
+    getState,
     update,
+    subscribe,
     reset: phase => update({phase, peaks: [], elapsedMs: 0}),
 
     /** A change of `phase` restarts the peaks, so a take's exclude its count-in. */
-    addBlock(samples, {phase, elapsedMs} = state) {
-      const earlierPeaks = phase === state.phase ? state.peaks : [];
+    addBlock(samples, {phase, elapsedMs} = getState()) {
+      const earlierPeaks = phase === getState().phase ? getState().peaks : [];
       const peaks = [...earlierPeaks, getPeak(samples)].slice(-MAX_PEAK_COUNT);
       update({phase, elapsedMs, peaks});
-    },
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
     },
   };
 }

@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {openPeaksReader} from '../../audio/files';
 import {useServices} from '../../context/ServicesContext';
 import {cropCanvasToFile} from '../../utils/mixer/canvas';
-import {convertPeaksToLevels} from '../../utils/mixer/waveformLevels';
+import {convertPeaksToLevels} from '../../utils/waveformLevels';
 
 /** About one screen of bars, from which the track's loudest is taken. */
 const OVERVIEW_BAR_COUNT = 100;

@@ -1,3 +1,4 @@
+import {gainToDb} from '../../audio/graph/units';
 import {clamp} from '../clamp';
 
 /**
@@ -16,7 +17,7 @@ const CLIP_HOLD_MS = 1000;
 export const IDLE_METER = {left: 0, right: 0, clipHoldMs: 0};
 
 function advanceBar(ratio, peak, elapsedMs) {
-  const peakRatio = 1 - (20 * Math.log10(peak)) / FLOOR_DB;
+  const peakRatio = 1 - gainToDb(peak) / FLOOR_DB;
   const releaseDb = (RELEASE_DB_PER_SECOND * elapsedMs) / 1000;
   return clamp(Math.max(peakRatio, ratio + releaseDb / FLOOR_DB), 0, 1);
 }

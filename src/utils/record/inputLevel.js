@@ -1,3 +1,4 @@
+import {gainToDb} from '../../audio/graph/units';
 import {clamp} from '../clamp';
 
 export const METER_FLOOR_DB = -54;
@@ -16,7 +17,7 @@ const CLIPPING_PEAK = 0.99;
 export function getInputLevel(peaks) {
   const recentPeaks = peaks.slice(-RECENT_BLOCK_COUNT).reverse();
   const levelsDb = recentPeaks.map(
-    (peak, age) => 20 * Math.log10(peak) - age * RELEASE_DB_PER_BLOCK,
+    (peak, age) => gainToDb(peak) - age * RELEASE_DB_PER_BLOCK,
   );
   return {
     levelDb: clamp(Math.max(...levelsDb), METER_FLOOR_DB, 0),

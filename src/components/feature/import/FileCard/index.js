@@ -19,7 +19,7 @@ const SOURCE_BADGES = {
 
 /**
  * @param {object} props
- * @param {import('../../../../hooks/useImportSelection').ImportSelection} props.selection
+ * @param {import('../../../../hooks/import/useImportSelection').ImportSelection} props.selection
  * @param {{durationMs: number, sizeBytes: number}} props.audio
  * @param {(title: string) => void} props.onRename
  */

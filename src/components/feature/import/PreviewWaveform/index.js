@@ -3,21 +3,8 @@ import {readPreviewPeaks} from '../../../../audio/import';
 import {colors} from '../../../../constants/theme';
 import {useServices} from '../../../../context/ServicesContext';
 import {useAsyncResult} from '../../../../hooks/useAsyncResult';
+import {convertPeaksToLevels} from '../../../../utils/waveformLevels';
 import Waveform, {getBarCount} from '../../../common/Waveform';
-
-// A bar spans seconds, over which a song's maximum hardly varies. The mean of
-// several shorter maxima shows its sections.
-const PEAKS_PER_BAR = 64;
-
-/** Levels relative to the loudest bar. A peak is the square root of an amplitude. */
-function computeLevels(peaks, barCount) {
-  const sums = new Array(barCount).fill(0);
-  peaks.forEach((peak, index) => {
-    sums[Math.floor(index / PEAKS_PER_BAR)] += peak ** 2;
-  });
-  const maximum = Math.max(1, ...sums);
-  return sums.map(sum => sum / maximum);
-}
 
 /** Draws a flat line until the peaks are decoded, or if only the server can decode them. */
 export default function PreviewWaveform({
@@ -30,18 +17,13 @@ export default function PreviewWaveform({
   const barCount = getBarCount(width);
   const {value: peaks} = useAsyncResult(
     useCallback(
-      signal =>
-        readPreviewPeaks(services, {
-          path,
-          barCount: barCount * PEAKS_PER_BAR,
-          signal,
-        }),
+      signal => readPreviewPeaks(services, {path, barCount, signal}),
       [services, path, barCount],
     ),
   );
   return (
     <Waveform
-      levels={computeLevels(peaks ?? [], barCount)}
+      levels={convertPeaksToLevels(peaks ?? new Uint8Array(barCount))}
       width={width}
       height={height}
       color={peaks ? color : colors.outline}

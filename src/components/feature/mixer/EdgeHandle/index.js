@@ -3,7 +3,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import {getAdjustableProps} from '../../../../utils/adjustable';
+import {getAdjustableProps} from '../../../../utils/accessibility';
 import {clamp} from '../../../../utils/clamp';
 import {formatExactPosition} from '../../../../utils/mixer/format';
 import {convertTimeToX} from '../../../../utils/mixer/viewport';

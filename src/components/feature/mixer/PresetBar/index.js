@@ -1,4 +1,5 @@
 import {ScrollView} from 'react-native';
+import {isPracticing} from '../../../../utils/mixer/practice';
 import Chip from '../../../common/Chip';
 import {colors} from '../../../../constants/theme';
 import {formatSemitones, formatSpeed} from '../../../../utils/mixer/format';
@@ -19,7 +20,7 @@ export default function PresetBar({
 }) {
   const speedText = formatSpeed(project.speed);
   const pitchText = formatSemitones(project.pitchSemitones);
-  const isAltered = project.speed !== 1 || project.pitchSemitones !== 0;
+  const isAltered = isPracticing(project);
   return (
     <ScrollView
       horizontal

@@ -4,7 +4,7 @@ import {useAnimatedReaction} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import AppText from '../../../common/AppText';
 import {colors} from '../../../../constants/theme';
-import {getAdjustableProps} from '../../../../utils/adjustable';
+import {getAdjustableProps} from '../../../../utils/accessibility';
 import {clamp} from '../../../../utils/clamp';
 import {formatDuration} from '../../../../utils/format';
 import {formatPosition} from '../../../../utils/mixer/format';

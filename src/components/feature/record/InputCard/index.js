@@ -17,7 +17,7 @@ export default function InputCard({session}) {
   const [{width, height}, setLayout] = useState({width: 0, height: 0});
   const isIdle = phase === RecordingPhase.Idle;
   const firstIndex = Math.max(peaks.length - getBarCount(width), 0);
-  // The same scale as the Mixer's waveforms.
+  // The square root keeps a quiet input visible.
   const levels = peaks.slice(firstIndex).map(Math.sqrt);
 
   return (

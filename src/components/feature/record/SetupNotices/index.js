@@ -1,3 +1,4 @@
+import {isPracticing} from '../../../../utils/mixer/practice';
 import Notice from '../../../common/Notice';
 
 /**
@@ -6,7 +7,6 @@ import Notice from '../../../common/Notice';
  * @param {{project: object, hasFeedbackRisk: boolean}} props
  */
 export default function SetupNotices({project, hasFeedbackRisk}) {
-  const isPracticing = project.speed !== 1 || project.pitchSemitones !== 0;
   return (
     <>
       {hasFeedbackRisk && (
@@ -16,7 +16,7 @@ export default function SetupNotices({project, hasFeedbackRisk}) {
           message="Connect headphones to hear yourself."
         />
       )}
-      {isPracticing && (
+      {isPracticing(project) && (
         <Notice
           title="Original speed and pitch"
           message="Practice settings don't apply while you record."

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {Circle} from 'react-native-progress';
 import {colors} from '../../../../constants/theme';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
+import {getProgressProps} from '../../../../utils/accessibility';
 import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
 import StemBars from '../../../common/StemBars';
@@ -35,14 +36,7 @@ export default function ProgressRing({percent, label, icon, isPaused}) {
   const showsPercent = !icon || percent > 0;
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.ring}>
+    <View {...getProgressProps({label, percent})} style={styles.ring}>
       <Circle
         progress={percent / 100}
         size={size}

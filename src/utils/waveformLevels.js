@@ -7,10 +7,10 @@ const MIN_FULL_HEIGHT_PEAK = 64;
  * track's own loudest bar.
  *
  * @param {Uint8Array} peaks
- * @param {number} trackPeak The loudest bar of the whole track, which keeps a
+ * @param {number} [trackPeak] The loudest bar of the whole track, which keeps a
  *   quiet passage small when it is the only one in `peaks`.
  */
-export function convertPeaksToLevels(peaks, trackPeak) {
+export function convertPeaksToLevels(peaks, trackPeak = 0) {
   const fullHeightPeak = Math.max(MIN_FULL_HEIGHT_PEAK, trackPeak, ...peaks);
   return Array.from(peaks, peak => (peak / fullHeightPeak) ** 2);
 }
