@@ -48,3 +48,5 @@ export function findOnsets(samples, {threshold = 1e-4, gapFrames = 1000} = {}) {
   });
   return onsets;
 }
+
+export const getPeakDb = channels => toDb(Math.max(...channels.map(getPeak)));

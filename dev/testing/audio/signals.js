@@ -41,3 +41,9 @@ export const createImpulse = amplitude => frame =>
 
 export const sampleSignal = (signal, frameCount) =>
   new Float32Array(frameCount).map((_, frame) => signal(frame));
+
+/** A sawtooth of 16-bit integers, in which a shift by one frame shows. */
+const getRampInteger = frame => ((frame * 7) % 20_001) - 10_000;
+export const RAMP = frame => getRampInteger(frame) / 32767;
+/** ffmpeg divides by 32768. */
+export const getDecodedRamp = frame => getRampInteger(frame) / 32768;
