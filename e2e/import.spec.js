@@ -28,7 +28,9 @@ test('Speech is sent with a two-stem split', async ({api, app, library}) => {
   await app.tapButton('Split into 2 stems');
 
   await library.expectMixerTracks(['Voice', 'Background']);
-  expect(api.getJobs()).toMatchObject([{mode: 'vocals', audioType: 'speech'}]);
+  expect(api.getRequests('createJob')).toMatchObject([
+    {body: {mode: 'vocals', audioType: 'speech'}},
+  ]);
 });
 
 for (const form of ['NFC', 'NFD']) {

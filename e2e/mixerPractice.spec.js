@@ -8,7 +8,7 @@ const VOCALS_HZ = STEM_FREQUENCIES_HZ.vocals;
 const MIN_CLICK_PEAK = 0.3;
 // The third beat is late, as in a rehearsal that drifts.
 const SONG = {
-  analysis: {bpm: 60, key: {tonic: 9, scale: 'minor'}, hasBeats: true},
+  analysis: {bpm: 60, key: {tonic: 9, scale: 'minor'}},
   beatTimesMs: [0, 1000, 2400, 3400, 4400],
   tracks: [{stemType: 'vocals'}],
 };

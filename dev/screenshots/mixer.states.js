@@ -28,7 +28,7 @@ const TAKE = {
 };
 const SONG = {
   durationMs: DURATION_MS,
-  analysis: {bpm: 96, key: {tonic: 6, scale: 'minor'}, hasBeats: true},
+  analysis: {bpm: 96, key: {tonic: 6, scale: 'minor'}},
   beatTimesMs: Array.from({length: 320}, (_, index) => index * BEAT_MS),
   tracks: STEMS,
 };

@@ -9,6 +9,9 @@ export const ProjectStatus = {
   Cancelled: 'cancelled',
 };
 
+/** The statuses of a split that has no job yet. */
+export const UPLOAD_STATUSES = [ProjectStatus.Draft, ProjectStatus.Uploading];
+
 export const SplitMode = {
   Full: 'full',
   Vocals: 'vocals',

@@ -1,7 +1,11 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {createApiClient} from '../api/client';
-import {createPersistedReducer, protectUnreadableState} from './persistence';
+import {
+  createConfirmableStorage,
+  createPersistedReducer,
+  protectUnreadableState,
+} from './persistence';
 import rootReducer from './reducers';
 import {addAccountListeners} from './slices/account/listeners';
 import {appStarted, stateSaveFailed} from './slices/device';
@@ -25,7 +29,8 @@ const LISTENER_REGISTRARS = [
  * @typedef {import('../services').Services & {
  *   apiClient: import('axios').AxiosInstance,
  *   flushState: () => Promise<void>,
- * }} ThunkExtra `flushState` resolves once the current state is saved.
+ * }} ThunkExtra `flushState` resolves once the current state is saved, and
+ *   rejects if it cannot be.
  */
 
 /**
@@ -34,6 +39,7 @@ const LISTENER_REGISTRARS = [
  * @param {import('../services').Services} services
  */
 export async function loadStore(services) {
+  const storage = createConfirmableStorage(services.storage);
   /** @type {ThunkExtra} */
   const extra = {
     ...services,
@@ -41,7 +47,7 @@ export async function loadStore(services) {
       baseUrl: services.config.apiUrl,
       getInstallId: () => selectInstallId(store.getState()),
     }),
-    flushState: () => persistor.flush(),
+    flushState: () => persistor.flush().then(storage.confirmLastWrite),
   };
   const listeners = createListenerMiddleware({
     extra,
@@ -53,7 +59,8 @@ export async function loadStore(services) {
 
   const store = configureStore({
     reducer: createPersistedReducer(rootReducer, {
-      storage: services.storage,
+      storage,
+      fileSystem: services.fileSystem,
       onSaveError: () => store.dispatch(stateSaveFailed()),
     }),
     middleware: getDefaultMiddleware =>

@@ -1,10 +1,12 @@
 import {
   createMigrate,
+  getStoredState,
   KEY_PREFIX,
   PAUSE,
   persistReducer,
   REHYDRATE,
 } from 'redux-persist';
+import {listStoredProjectIds} from '../audio/files';
 import {stateLoadFailed} from './slices/device';
 
 const PERSIST_KEY = 'takeapart';
@@ -23,8 +25,43 @@ const PERSISTED_SLICES = [
   'tracks',
 ];
 
+/**
+ * Project files without a state mean that the state was lost. Starting empty
+ * would remove those files as stale, so this counts as a failed load.
+ */
+async function readStoredState(config, fileSystem) {
+  const state = await getStoredState(config);
+  if (!state && (await listStoredProjectIds(fileSystem)).length > 0) {
+    throw new Error(`Project directories exist, but ${STORAGE_KEY} is absent`);
+  }
+  return state;
+}
+
+/**
+ * Wraps `storage`, because redux-persist's `flush` resolves after a failed write
+ * and does not repeat it. `confirmLastWrite` repeats it, and rejects if it fails again.
+ */
+export function createConfirmableStorage(storage) {
+  let lastWrite = null;
+
+  function setItem(key, value) {
+    lastWrite = {key, value, result: storage.setItem(key, value)};
+    return lastWrite.result;
+  }
+
+  return {
+    getItem: key => storage.getItem(key),
+    setItem,
+    confirmLastWrite: () =>
+      lastWrite?.result.catch(() => setItem(lastWrite.key, lastWrite.value)),
+  };
+}
+
 /** Wraps `reducer`, so that PERSISTED_SLICES load from and save to `storage`. */
-export function createPersistedReducer(reducer, {storage, onSaveError}) {
+export function createPersistedReducer(
+  reducer,
+  {storage, fileSystem, onSaveError},
+) {
   return persistReducer(
     {
       key: PERSIST_KEY,
@@ -32,6 +69,7 @@ export function createPersistedReducer(reducer, {storage, onSaveError}) {
       migrate: createMigrate(MIGRATIONS),
       whitelist: PERSISTED_SLICES,
       storage,
+      getStoredState: config => readStoredState(config, fileSystem),
       // The default of 5 s would treat a slow read as a failed one.
       timeout: 0,
       writeFailHandler: onSaveError,

@@ -1,8 +1,4 @@
 export {findMissingTrackIds} from './missingTracks';
 export {ExportTarget, planExport} from './plan';
-export {
-  getExportsDirectory,
-  InsufficientSpaceError,
-  runExport,
-} from './runExport';
+export {getExportsDirectory, runExport} from './runExport';
 export {estimateOutputBytes, exceedsWavLimit} from './sizes';

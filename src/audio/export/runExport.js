@@ -1,4 +1,5 @@
 import {throwIfAborted} from '../../utils/abort';
+import {checkFreeSpace} from '../../utils/freeSpace';
 import {createId} from '../../utils/ids';
 import {createSerialQueue} from '../../utils/serialQueue';
 import {sumValues} from '../../utils/sumValues';
@@ -12,30 +13,12 @@ import {planSteps} from './steps';
  * @property {string} mimeType
  */
 
-export class InsufficientSpaceError extends Error {
-  name = 'InsufficientSpaceError';
-
-  constructor(requiredBytes, freeBytes) {
-    super(`requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`);
-    this.requiredBytes = requiredBytes;
-    this.freeBytes = freeBytes;
-  }
-}
-
 // A cancelled export runs until its current block is rendered. The next one waits
 // for it, so that the two neither double the memory nor remove each other's files.
 const runInOrder = createSerialQueue();
 
 export const getExportsDirectory = fileSystem =>
   `${fileSystem.cacheDirectory}/exports`;
-
-async function checkFreeSpace(fileSystem, plan) {
-  const requiredBytes = estimateRequiredBytes(plan);
-  const freeBytes = await fileSystem.getFreeBytes();
-  if (freeBytes < requiredBytes) {
-    throw new InsufficientSpaceError(requiredBytes, freeBytes);
-  }
-}
 
 async function runSteps(fileSystem, steps, {onProgress, signal}) {
   const totalWeight = sumValues(steps.map(({weight}) => weight));
@@ -57,7 +40,7 @@ async function writeExport(services, plan, options) {
   const {fileSystem} = services;
   const exportsDirectory = getExportsDirectory(fileSystem);
   await fileSystem.remove(exportsDirectory);
-  await checkFreeSpace(fileSystem, plan);
+  await checkFreeSpace(fileSystem, estimateRequiredBytes(plan));
 
   // An app that was sent an earlier export must not find other audio at its path.
   const outputDirectory = `${exportsDirectory}/${createId()}`;

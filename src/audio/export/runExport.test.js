@@ -6,12 +6,12 @@ import {unzipSync} from 'fflate';
 import {setUpExportFixture} from '../../../dev/testing/audio/exportFixture';
 import {planTestExport} from '../../../dev/testing/audio/planTestExport';
 import {createConstant} from '../../../dev/testing/audio/signals';
+import {InsufficientSpaceError} from '../../utils/freeSpace';
 import {toAbsolutePath} from '../files';
 import {
   estimateOutputBytes,
   ExportTarget,
   findMissingTrackIds,
-  InsufficientSpaceError,
   runExport,
 } from '.';
 

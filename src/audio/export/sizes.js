@@ -1,11 +1,10 @@
+import {FREE_SPACE_MARGIN_BYTES} from '../../utils/freeSpace';
 import {sumValues} from '../../utils/sumValues';
 import {BYTES_PER_SAMPLE, WAV_HEADER_BYTES} from '../files';
 import {AAC_BIT_RATE, CHANNEL_COUNT} from './formats';
 
 // The size fields of a WAV file have 32 bits.
 const MAX_WAV_BYTES = 2 ** 32 - 1;
-// Covers an AAC encoder that overshoots its rate, and leaves room to persist the state.
-const MARGIN_BYTES = 20_000_000;
 
 /** @typedef {import('./plan').ExportPlan} ExportPlan */
 
@@ -52,6 +51,8 @@ export function estimateRequiredBytes(plan) {
     sumValues(getStageBytes(plan, mixdown).slice(0, -1)),
   );
   return (
-    outputBytes + Math.max(archiveBytes, ...intermediateSizes) + MARGIN_BYTES
+    outputBytes +
+    Math.max(archiveBytes, ...intermediateSizes) +
+    FREE_SPACE_MARGIN_BYTES
   );
 }

@@ -12,6 +12,11 @@ export {
   PEAKS_PER_SECOND,
   writePeaks,
 } from './peaks';
+export {
+  getProjectPath,
+  getProjectSizeBytes,
+  listStoredProjectIds,
+} from './projectDirectories';
 export {copyTrackFiles, removeTrackFiles} from './trackFiles';
 export {
   BYTES_PER_SAMPLE,

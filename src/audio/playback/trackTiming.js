@@ -1,7 +1,7 @@
 import {framesToMs, msToFrames} from '../graph/units';
 
 /**
- * @typedef {object} TrackTiming The fields of a track that place it in time.
+ * @typedef {object} TrackTiming The fields of a track that position it on the timeline.
  * @property {number} frameCount The length of its file.
  * @property {number} startOffsetMs Where the file begins; may be negative.
  * @property {number} trimStartMs
@@ -35,4 +35,4 @@ export function getTimelineFrameCount(tracks, sampleRate) {
 
 /** @param {TrackTiming[]} tracks */
 export const getTimelineDurationMs = (tracks, sampleRate) =>
-  framesToMs(getTimelineFrameCount(tracks, sampleRate), sampleRate);
+  Math.round(framesToMs(getTimelineFrameCount(tracks, sampleRate), sampleRate));

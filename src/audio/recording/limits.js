@@ -3,10 +3,8 @@ import {
   MIN_FREE_BYTES_TO_RECORD,
   StopReason,
 } from '../../constants/recording';
+import {FREE_SPACE_MARGIN_BYTES} from '../../utils/freeSpace';
 import {BYTES_PER_SAMPLE} from '../files';
-
-// Covers the audio until the next check, the peaks file and the persisted state.
-const MARGIN_BYTES = 20_000_000;
 
 export const hasSpaceToRecord = async fileSystem =>
   (await fileSystem.getFreeBytes()) >= MIN_FREE_BYTES_TO_RECORD;
@@ -17,7 +15,7 @@ export async function findReachedLimit(fileSystem, {frameCount, sampleRate}) {
     return StopReason.MaxDuration;
   }
   // Saving copies the capture before it removes it.
-  const requiredBytes = frameCount * BYTES_PER_SAMPLE + MARGIN_BYTES;
+  const requiredBytes = frameCount * BYTES_PER_SAMPLE + FREE_SPACE_MARGIN_BYTES;
   return (await fileSystem.getFreeBytes()) < requiredBytes
     ? StopReason.LowStorage
     : null;

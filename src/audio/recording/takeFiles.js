@@ -7,7 +7,7 @@ import {
   writeAtomically,
 } from '../files';
 import {msToFrames} from '../graph/units';
-import {decodeAudio, getStagingDirectory, importTrack} from '../import';
+import {decodeAudio, importTrack} from '../import';
 
 /**
  * @typedef {object} Take A recording that is not yet part of a project.
@@ -30,8 +30,9 @@ export const CAPTURES_DIRECTORY = 'captures';
 /** The file that the recorder writes, relative to the documents directory. */
 export const getCapturePath = ({id}) => `${CAPTURES_DIRECTORY}/${id}.wav`;
 
+/** Where a new recording waits for Import. The system could clear a cached one. */
 export const getStagedTakePath = (fileSystem, {id}) =>
-  `${getStagingDirectory(fileSystem)}/${id}.wav`;
+  toAbsolutePath(fileSystem, `${CAPTURES_DIRECTORY}/${id}-staged.wav`);
 
 const getTrimStartMs = ({preRollMs}) => Math.max(preRollMs, 0);
 const getTrimStartFrames = take =>

@@ -24,7 +24,7 @@ import {useAsyncResult} from '../useAsyncResult';
 
 function getActiveLoop(project, tracks) {
   const durationMs = getTimelineDurationMs(tracks, project.sampleRate);
-  return project.loopOn ? getLoopRegion(project, Math.round(durationMs)) : null;
+  return project.loopOn ? getLoopRegion(project, durationMs) : null;
 }
 
 /** Holds the user's ExportChoices and derives the plan from them. */

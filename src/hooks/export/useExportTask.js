@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
-import {InsufficientSpaceError, runExport} from '../../audio/export';
+import {runExport} from '../../audio/export';
 import {useServices} from '../../context/ServicesContext';
+import {InsufficientSpaceError} from '../../utils/freeSpace';
 
 /**
  * @typedef {object} ExportTask

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {UnreadableAudioError} from '../../audio/import';
@@ -38,6 +38,16 @@ export function useProjectImport() {
     }
   }
 
+  function openProject(project) {
+    navigation.dispatch({
+      ...StackActions.replace(getProjectRoute(project), {
+        projectId: project.id,
+      }),
+      // Without a target the top screen is replaced, which can be a shared file's.
+      target: navigation.getState().key,
+    });
+  }
+
   async function startImport(options) {
     // A second tap can arrive before the button has rendered as busy.
     if (controllerRef.current) {
@@ -52,7 +62,7 @@ export function useProjectImport() {
         importProject({...options, onProgress, signal}),
       );
       if (!signal.aborted) {
-        navigation.replace(getProjectRoute(project), {projectId: project.id});
+        openProject(project);
       }
     } catch (error) {
       controllerRef.current = null;

@@ -7,9 +7,7 @@ import {useProjectPlayer} from '../useProjectPlayer';
 export function useMixerPlayback(project, tracks) {
   const {loopOn, loopStartMs, loopEndMs, speed, pitchSemitones} = project;
   const {player, playerState, beatTimesMs} = useProjectPlayer(project, tracks);
-  const durationMs = Math.round(
-    getTimelineDurationMs(tracks, project.sampleRate),
-  );
+  const durationMs = getTimelineDurationMs(tracks, project.sampleRate);
   const loop = useMemo(
     () => (loopOn ? getLoopRegion({loopStartMs, loopEndMs}, durationMs) : null),
     [loopOn, loopStartMs, loopEndMs, durationMs],

@@ -9,10 +9,11 @@ import ExportOptions from '../../components/feature/export/ExportOptions';
 import TargetPicker from '../../components/feature/export/TargetPicker';
 import {useExportPlan} from '../../hooks/export/useExportPlan';
 import {useExportTask} from '../../hooks/export/useExportTask';
-import {useDiscardGuard} from '../../hooks/import/useDiscardGuard';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {selectProjectById} from '../../stores/slices/projects/selectors';
 import {selectProjectTracks} from '../../stores/slices/tracks/selectors';
+import {isPracticing} from '../../utils/mixer/practice';
 
 export default function ExportScreen({route}) {
   const {projectId, trackId} = route.params;
@@ -41,7 +42,7 @@ export default function ExportScreen({route}) {
             onCancel={cancelExport}
           />
         }>
-        {(project.speed !== 1 || project.pitchSemitones !== 0) && (
+        {isPracticing(project) && (
           <Notice
             title="Export uses the original speed and key"
             message="Your speed and pitch only change playback."

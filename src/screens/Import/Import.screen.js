@@ -8,10 +8,10 @@ import SelectedFile from '../../components/feature/import/SelectedFile';
 import SourceButtons from '../../components/feature/import/SourceButtons';
 import SplitModePicker from '../../components/feature/import/SplitModePicker';
 import {AudioType, SplitMode} from '../../constants/project';
-import {useDiscardGuard} from '../../hooks/import/useDiscardGuard';
 import {useImportSelection} from '../../hooks/import/useImportSelection';
 import {useProjectImport} from '../../hooks/import/useProjectImport';
 import {useQuotaGate} from '../../hooks/account/useQuotaGate';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {Routes} from '../../navigator/config/routeName';
 
 export default function ImportScreen({navigation, route}) {
@@ -41,12 +41,16 @@ export default function ImportScreen({navigation, route}) {
   }
 
   function openRecorder() {
-    runWithinQuota('recording', () => navigation.navigate(Routes.Record, {}));
+    // The quota comes first, so that the last free recording is not discarded in vain.
+    runWithinQuota('recording', () =>
+      runAfterDiscard(() => navigation.navigate(Routes.Record, {})),
+    );
   }
 
   function importSelection() {
     startImport({
       sourcePath: selection.path,
+      isOnlyCopy: hasRecording,
       title: selection.title,
       durationMs: audio.durationMs,
       sourceSizeBytes: audio.sizeBytes,
@@ -70,7 +74,7 @@ export default function ImportScreen({navigation, route}) {
         <SourceButtons
           disabled={isImporting || status === 'reading'}
           onPickFile={openFilePicker}
-          onRecord={() => runAfterDiscard(openRecorder)}
+          onRecord={openRecorder}
         />
         <SelectedFile
           status={status}

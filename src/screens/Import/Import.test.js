@@ -1,9 +1,11 @@
 import {
   createNavigationContainerRef,
   NavigationContainer,
+  StackActions,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -20,6 +22,7 @@ import {pressButton} from '../../../dev/testing/renderApp';
 import {setUpTestPhone} from '../../../dev/testing/testPhone';
 import {ServicesContext} from '../../context/ServicesContext';
 import {Routes} from '../../navigator/config/routeName';
+import {syncAccount} from '../../stores/slices/account/thunks';
 import {selectProjects} from '../../stores/slices/projects/selectors';
 import ImportScreen from './Import.screen';
 
@@ -40,6 +43,7 @@ async function renderImport(params) {
             <Stack.Screen name={Routes.Library} component={View} />
             <Stack.Screen name={Routes.Import} component={ImportScreen} />
             <Stack.Screen name={Routes.SeparationProgress} component={View} />
+            <Stack.Screen name={Routes.Paywall} component={View} />
           </Stack.Navigator>
         </NavigationContainer>
       </Provider>
@@ -83,6 +87,21 @@ test('does not carry Speech over to a full split', async () => {
   await waitForRoute(Routes.SeparationProgress);
 
   expect(getProjects()).toMatchObject([{audioType: 'music'}]);
+});
+
+test('a file that is shared during an import keeps its own screen', async () => {
+  await pickFile();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Split into 5 stems'}));
+  act(() => navigationRef.dispatch(StackActions.push(Routes.Import)));
+
+  await waitFor(() =>
+    expect(navigationRef.getRootState().routes.map(({name}) => name)).toEqual([
+      Routes.Library,
+      Routes.SeparationProgress,
+      Routes.Import,
+    ]),
+  );
 });
 
 test('blocks a split whose stems do not fit', async () => {
@@ -153,6 +172,15 @@ describe('a new recording', () => {
     await pressButton('Keep');
 
     expect(navigationRef.getCurrentRoute().name).toBe(Routes.Import);
+  });
+
+  test('is not discarded for another that the quota would refuse', async () => {
+    phone.api.setUsage({freeRecordingsUsed: 3});
+    await act(() => store.dispatch(syncAccount()));
+
+    await pressButton('New recording');
+
+    expect(navigationRef.getCurrentRoute().name).toBe(Routes.Paywall);
   });
 
   test('is removed when leaving is confirmed', async () => {

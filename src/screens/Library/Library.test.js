@@ -35,6 +35,14 @@ test.each([
   expect(screen.getByRole('button', {name})).toBeOnTheScreen();
 });
 
+test('the duration includes a take that ends after the song', async () => {
+  const take = {kind: 'recording', startOffsetMs: 209_000, durationMs: 1000};
+
+  await renderLibrary({tracks: [take]});
+
+  expect(screen.getByText(/^3:30 /)).toBeOnTheScreen();
+});
+
 test('search lists only matching projects', async () => {
   await renderLibrary({title: 'Llamó'}, {title: 'Basement jam'});
 

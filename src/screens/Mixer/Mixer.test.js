@@ -7,7 +7,7 @@ const phone = setUpTestPhone();
 
 const STEMS = [{stemType: 'vocals'}, {stemType: 'bass'}];
 const TAKE = {id: 'take', kind: 'recording', name: 'Take 1', durationMs: 1000};
-const ANALYSIS = {bpm: 96, key: {tonic: 9, scale: 'minor'}, hasBeats: false};
+const ANALYSIS = {bpm: 96, key: {tonic: 9, scale: 'minor'}};
 
 const listLabels = pattern =>
   screen.queryAllByLabelText(pattern).map(({props}) => props['aria-label']);
@@ -118,6 +118,25 @@ test('playback moves the time readout without rendering the lanes', async () => 
   expect(getSlider('Bass volume').props).toBe(propsBefore);
 });
 
+test('opening and playing a project ten times leaves no audio context open', async () => {
+  const createContext = jest.spyOn(phone.services.audioEngine, 'createContext');
+  const listContextStates = () =>
+    createContext.mock.results.map(({value}) => value.state);
+  await renderApp(phone.services, {
+    projects: [{durationMs: 1000, tracks: [STEMS[0]]}],
+  });
+
+  for (let openCount = 0; openCount < 10; openCount += 1) {
+    await pressButton(/^Paper Lanterns,/);
+    await startPlayback();
+    await pressButton('Back');
+  }
+
+  await waitFor(() =>
+    expect(listContextStates()).toEqual(Array(10).fill('closed')),
+  );
+});
+
 test('explains that the system refused playback', async () => {
   await openMixer();
   jest
@@ -127,18 +146,24 @@ test('explains that the system refused playback', async () => {
   expect(await screen.findByText("Can't play right now")).toBeOnTheScreen();
 });
 
-test('Record without quota opens the Paywall, releases the audio and keeps the playhead', async () => {
-  phone.api.setUsage({freeRecordingsUsed: 3});
-  await openMixer();
-  adjustSlider('Playhead', 'increment');
-  await startPlayback();
+describe('when Record opens the Paywall', () => {
+  beforeEach(async () => {
+    phone.api.setUsage({freeRecordingsUsed: 3});
+    await openMixer();
+    adjustSlider('Playhead', 'increment');
+    await startPlayback();
+    await pressButton('Record');
+    await screen.findByText('Restore');
+  });
 
-  await pressButton('Record');
-  await screen.findByText('Restore');
-  await waitFor(() =>
-    expect(phone.services.audioSession.getNowPlaying()).toBeNull(),
-  );
+  test('the audio is released', async () => {
+    await waitFor(() =>
+      expect(phone.services.audioSession.getNowPlaying()).toBeNull(),
+    );
+  });
 
-  await pressButton('Close');
-  expect(await screen.findByText('0:00.1')).toBeVisible();
+  test('the playhead is kept', async () => {
+    await pressButton('Close');
+    expect(await screen.findByText('0:00.1')).toBeVisible();
+  });
 });

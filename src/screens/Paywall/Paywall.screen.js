@@ -1,4 +1,5 @@
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 import Screen from '../../components/common/Screen';
 import SubscriptionOffer from '../../components/feature/account/SubscriptionOffer';
@@ -9,12 +10,15 @@ export default function PaywallScreen({navigation, route}) {
   const blockedAction = route.params?.blockedAction;
   const isSubscribed = useSelector(selectIsSubscribed);
 
-  // The screen below resumes the blocked action when it regains focus.
-  useEffect(() => {
-    if (isSubscribed && blockedAction) {
-      navigation.goBack();
-    }
-  }, [blockedAction, isSubscribed, navigation]);
+  // The screen below resumes the blocked action when it regains focus. Without
+  // focus, going back would close the screen that a shared file has opened.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSubscribed && blockedAction) {
+        navigation.goBack();
+      }
+    }, [blockedAction, isSubscribed, navigation]),
+  );
 
   return (
     <Screen>

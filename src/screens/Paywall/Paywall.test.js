@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createRecording} from '../../../dev/testing/recordings';
 import {
   openMenuItem,
   pressButton,
@@ -46,4 +47,21 @@ test('plans load on retry after the store was unreachable', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('$9.99')).toBeVisible();
+});
+
+test('a purchase that completes later does not close a shared file', async () => {
+  const {billing, incomingFiles, network} = phone.services;
+  phone.api.setUsage({freeRecordingsUsed: 3});
+  await renderApp(phone.services);
+  await screen.findByText(/0 recordings left/, {includeHiddenElements: true});
+  await pressButton('Import');
+  await pressButton('New recording');
+  await screen.findByText('Restore');
+  await act(() => incomingFiles.simulateShare(createRecording('Demo.wav')));
+
+  await act(() => billing.simulateSubscription('weekly'));
+  await act(async () => network.simulateOnline(true));
+  await screen.findByText('Unlimited', {includeHiddenElements: true});
+
+  expect(await screen.findByText('Shared from another app')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
+import {createRecording} from '../../../dev/testing/recordings';
 import {pressButton, renderApp} from '../../../dev/testing/renderApp';
 import {setUpTestPhone} from '../../../dev/testing/testPhone';
 
@@ -156,6 +157,19 @@ test('says that a take interrupted by a call is kept', async () => {
   await recordSeconds(1);
 
   phone.services.audioSession.simulateInterruption();
+
+  expect(await screen.findByText(/^Take 1 is kept/)).toBeOnTheScreen();
+});
+
+test('saves the take when a shared file opens over it', async () => {
+  await openRecord();
+  await recordSeconds(1);
+
+  await act(() =>
+    phone.services.incomingFiles.simulateShare(createRecording('Demo.wav')),
+  );
+  await screen.findByText('Shared from another app');
+  await pressButton('Close');
 
   expect(await screen.findByText(/^Take 1 is kept/)).toBeOnTheScreen();
 });

@@ -47,8 +47,16 @@ describe.each([
   });
 });
 
-test('a delete made offline reaches the server after a relaunch', async () => {
+test('a finished split leaves no audio on the server', async () => {
   await phone.waitForStatus('ready');
+  await advanceOneMinute();
+
+  expect(phone.api.getJobs()).toEqual([]);
+  expect(phone.api.getUploads()).toEqual([]);
+});
+
+test('a delete made offline reaches the server after a relaunch', async () => {
+  await phone.waitForStatus('processing');
   phone.setOnline(false);
   await phone.dispatch(deleteProject(projectId));
   await phone.relaunch();

@@ -44,7 +44,6 @@ test("stores the job's analysis, with the beat times in a file", async () => {
   expect(phone.getProject().analysis).toEqual({
     bpm: 120,
     key: {tonic: 9, scale: 'minor'},
-    hasBeats: true,
   });
   expect(await readBeatTimes(phone.services.fileSystem, projectId)).toEqual([
     0,
@@ -72,7 +71,7 @@ test('retries a failed download with the same job', async () => {
   phone.api.restoreDownloads();
   await retryUntilReady();
 
-  expect(phone.api.getJobs()).toHaveLength(1);
+  expect(phone.api.getRequests('createJob')).toHaveLength(1);
   expect(await phone.readTrackLabels()).toEqual(FULL_STEM_TYPES);
 });
 

@@ -1,5 +1,6 @@
 import {ApiError} from '../../api/client';
 import {ProjectStatus} from '../../constants/project';
+import {InsufficientSpaceError} from '../../utils/freeSpace';
 import {retryingChanged, splitFailed} from '../slices/projects';
 import {selectProjectById} from '../slices/projects/selectors';
 import {retryWithBackoff} from './backoff';
@@ -58,8 +59,14 @@ function classifyError(error, project, diagnostics) {
       reusable: error.errorCode === 'quota_exceeded' ? 'upload' : 'nothing',
     };
   }
-  diagnostics.reportError(error);
   const isJobDone = project.status === ProjectStatus.Downloading;
+  if (error instanceof InsufficientSpaceError) {
+    return {
+      errorCode: 'insufficient_space',
+      reusable: isJobDone ? 'job' : 'upload',
+    };
+  }
+  diagnostics.reportError(error);
   return {errorCode: 'unexpected', reusable: isJobDone ? 'job' : 'nothing'};
 }
 

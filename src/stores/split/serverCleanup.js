@@ -23,7 +23,10 @@ export async function sendCleanupRequests({
     const [request] = selectCleanupRequests(getState());
     const sendRequest = OPERATIONS[request.operation];
     // A relaunch must not find a project whose job has been deleted.
-    await services.flushState();
+    await retryWithBackoff(services.flushState, {
+      signal,
+      shouldRetry: () => true,
+    });
     try {
       await retryWithBackoff(
         () => sendRequest(services.apiClient, request.resourceId, signal),

@@ -1,9 +1,8 @@
 import {
-  getProjectDirectory,
+  getProjectPath,
   getTrackFilePath,
-  PROJECTS_DIRECTORY,
+  listStoredProjectIds,
   removeTrackFiles,
-  toAbsolutePath,
 } from '../../audio/files';
 import {ProjectStatus} from '../../constants/project';
 import {selectLoadFailed} from '../slices/device/selectors';
@@ -29,9 +28,7 @@ export async function removeStaleFiles(context, projectId) {
   const {fileSystem} = context.services;
   const project = selectProjectById(context.getState(), projectId);
   if (!project) {
-    await fileSystem.remove(
-      toAbsolutePath(fileSystem, getProjectDirectory(projectId)),
-    );
+    await fileSystem.remove(getProjectPath(fileSystem, projectId));
   } else if (project.status !== ProjectStatus.Ready && !project.jobId) {
     await removeUnrecordedStems(context, project);
   }
@@ -44,11 +41,7 @@ export async function removeAllStaleFiles(context) {
     return;
   }
   const {fileSystem} = context.services;
-  const projectsPath = toAbsolutePath(fileSystem, PROJECTS_DIRECTORY);
-  const projectIds = (await fileSystem.exists(projectsPath))
-    ? await fileSystem.listDirectory(projectsPath)
-    : [];
-  for (const projectId of projectIds) {
+  for (const projectId of await listStoredProjectIds(fileSystem)) {
     await removeStaleFiles(context, projectId);
   }
 }

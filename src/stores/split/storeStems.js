@@ -4,14 +4,15 @@ import {
   toAbsolutePath,
   writeBeatTimes,
 } from '../../audio/files';
+import {framesToMs} from '../../audio/graph/units';
 import {importTrack} from '../../audio/import';
 import {AudioType, STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
+import {checkFreeSpace} from '../../utils/freeSpace';
 import {getRequiredBytes} from '../../utils/projects/requiredSpace';
 import {splitCompleted, transferProgressed} from '../slices/projects';
 import {createTrack, tracksAdded} from '../slices/tracks';
 import {downloadStem, getDownloadPath} from './downloadStem';
 import {fetchJob} from './pollJob';
-import {SplitError} from './SplitError';
 
 // The part of a stem's progress that its download takes; decoding takes the rest.
 const DOWNLOAD_SHARE = 0.8;
@@ -66,10 +67,10 @@ async function storeMissingStems(context, project, stems) {
   }
 
   for (const stem of missingStems) {
-    const requiredBytes = getRequiredBytes(project, storedStemCount);
-    if ((await fileSystem.getFreeBytes()) < requiredBytes) {
-      throw new SplitError('insufficient_space', {reusable: 'job'});
-    }
+    await checkFreeSpace(
+      fileSystem,
+      getRequiredBytes(project, storedStemCount),
+    );
     reportProgress(0);
     await storeStem(context, project, {stem, onProgress: reportProgress});
     storedStemCount += 1;
@@ -96,7 +97,7 @@ function readStemTracks(fileSystem, project) {
         filePath,
         channelCount,
         frameCount,
-        durationMs: Math.round((frameCount / project.sampleRate) * 1000),
+        durationMs: Math.round(framesToMs(frameCount, project.sampleRate)),
       });
     }),
   );
@@ -104,11 +105,10 @@ function readStemTracks(fileSystem, project) {
 
 /** Writes the beat times to a file and returns what the project record keeps. */
 async function storeAnalysis(fileSystem, projectId, {bpm, key, beatTimesMs}) {
-  const hasBeats = beatTimesMs !== null;
-  if (hasBeats) {
+  if (beatTimesMs) {
     await writeBeatTimes(fileSystem, projectId, beatTimesMs);
   }
-  return {bpm, key, hasBeats};
+  return {bpm, key};
 }
 
 /**

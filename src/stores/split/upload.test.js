@@ -158,7 +158,7 @@ test('creates one job when the app is killed before the response', async () => {
   await phone.relaunch();
   await phone.waitForStatus('ready');
 
-  expect(phone.api.getJobs()).toHaveLength(1);
+  expect(phone.api.getUsage().freeSplitsUsed).toBe(1);
 });
 
 test('uploads nothing when the stems would not fit', async () => {

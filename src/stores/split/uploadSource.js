@@ -8,6 +8,7 @@ import {
 import {toAbsolutePath} from '../../audio/files';
 import {readBytes} from '../../audio/files/bytes';
 import {STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
+import {checkFreeSpace} from '../../utils/freeSpace';
 import {createId} from '../../utils/ids';
 import {getRequiredBytes} from '../../utils/projects/requiredSpace';
 import {syncAccount} from '../slices/account/thunks';
@@ -129,9 +130,7 @@ export async function uploadSource(context, project) {
   if (!(await fileSystem.exists(sourcePath))) {
     throw new SplitError('source_missing', {reusable: 'nothing'});
   }
-  if ((await fileSystem.getFreeBytes()) < getRequiredBytes(project)) {
-    throw new SplitError('insufficient_space', {reusable: 'upload'});
-  }
+  await checkFreeSpace(fileSystem, getRequiredBytes(project));
 
   const upload = await openUpload(context, project);
   const {uploadId} = upload;

@@ -1,9 +1,5 @@
-import {
-  exceedsWavLimit,
-  ExportTarget,
-  InsufficientSpaceError,
-} from '../../audio/export';
-import {formatByteSize} from '../format';
+import {exceedsWavLimit, ExportTarget} from '../../audio/export';
+import {describeInsufficientSpace, InsufficientSpaceError} from '../freeSpace';
 
 /**
  * @typedef {import('../../audio/export/plan').ExportPlan} ExportPlan
@@ -67,11 +63,7 @@ export const describeMissingTracks = missingTracks => ({
 /** @returns {Message} */
 export function describeExportError(error) {
   if (error instanceof InsufficientSpaceError) {
-    const {requiredBytes, freeBytes} = error;
-    return {
-      title: 'Not enough space',
-      message: `This needs ${formatByteSize(requiredBytes)}. Free up ${formatByteSize(requiredBytes - freeBytes)} on your phone, then try again.`,
-    };
+    return describeInsufficientSpace(error);
   }
   return {
     title: "The export didn't finish",

@@ -1,5 +1,5 @@
 import {SplitMode} from '../../constants/project';
-import {formatByteSize} from '../format';
+import {describeInsufficientSpace} from '../freeSpace';
 import {getRequiredBytes} from './requiredSpace';
 
 // The server's default limit, and the largest offset that Android can read.
@@ -35,11 +35,7 @@ export function findImportProblem(audio, {splitMode, sampleRate, freeBytes}) {
     };
   }
   const requiredBytes = getRequiredBytes({durationMs, sampleRate, splitMode});
-  if (freeBytes < requiredBytes) {
-    return {
-      title: 'Not enough space',
-      message: `This needs ${formatByteSize(requiredBytes)}. Free up ${formatByteSize(requiredBytes - freeBytes)} on your phone to continue.`,
-    };
-  }
-  return null;
+  return freeBytes < requiredBytes
+    ? describeInsufficientSpace({requiredBytes, freeBytes})
+    : null;
 }

@@ -1,4 +1,8 @@
-import {ProjectStatus, STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
+import {
+  ProjectStatus,
+  STEM_TYPES_BY_SPLIT_MODE,
+  UPLOAD_STATUSES,
+} from '../../constants/project';
 import {colors} from '../../constants/theme';
 import {formatCount, formatDuration, formatRelativeDate} from '../format';
 
@@ -21,13 +25,10 @@ export function isRetryable({status}) {
 }
 
 /** @returns {string[]} The facts below a project's title in the Library. */
-export function listProjectDetails(project, {isOnline, nowMs}) {
-  const duration = formatDuration(project.durationMs);
+export function listProjectDetails(project, {durationMs, isOnline, nowMs}) {
+  const duration = formatDuration(durationMs);
   const date = formatRelativeDate(project.updatedAt, nowMs);
-  const needsUpload = [ProjectStatus.Draft, ProjectStatus.Uploading].includes(
-    project.status,
-  );
-  if (needsUpload && !isOnline) {
+  if (UPLOAD_STATUSES.includes(project.status) && !isOnline) {
     return [duration, OFFLINE_UPLOAD_TEXT];
   }
   if (isRetryable(project)) {

@@ -1,9 +1,9 @@
 import {BYTES_PER_SAMPLE} from '../../audio/files';
+import {msToFrames} from '../../audio/graph/units';
 import {STEM_TYPES_BY_SPLIT_MODE} from '../../constants/project';
+import {FREE_SPACE_MARGIN_BYTES} from '../freeSpace';
 
 const CHANNEL_COUNT = 2;
-// Covers peaks files and leaves room to persist the state.
-const MARGIN_BYTES = 20_000_000;
 
 /**
  * The free space that decoding a project's tracks needs. One track more than
@@ -18,7 +18,9 @@ export function getRequiredBytes(
   storedStemCount = 0,
 ) {
   const stemCount = STEM_TYPES_BY_SPLIT_MODE[splitMode].length;
-  const frameCount = Math.ceil((durationMs / 1000) * sampleRate);
+  const frameCount = msToFrames(durationMs, sampleRate);
   const trackBytes = frameCount * CHANNEL_COUNT * BYTES_PER_SAMPLE;
-  return (stemCount - storedStemCount + 1) * trackBytes + MARGIN_BYTES;
+  return (
+    (stemCount - storedStemCount + 1) * trackBytes + FREE_SPACE_MARGIN_BYTES
+  );
 }

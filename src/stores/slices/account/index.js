@@ -1,5 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {INACTIVE_ENTITLEMENT} from '../../../constants/account';
+import {jobCreated} from '../projects';
 
 function setEntitlement(state, {active, plan, expiresAt}) {
   state.entitlement = {active, plan, expiresAt};
@@ -41,6 +42,14 @@ const accountSlice = createSlice({
         id => id !== trackId,
       );
     },
+  },
+  extraReducers: builder => {
+    // Counts the split until a sync succeeds, which going offline can delay.
+    builder.addCase(jobCreated, state => {
+      if (!state.entitlement.active) {
+        state.usage.freeSplitsUsed += 1;
+      }
+    });
   },
 });
 

@@ -3,8 +3,8 @@ import {
   FREE_RECORDING_COUNT,
   FREE_SPLIT_COUNT,
 } from '../../../constants/account';
-import {ProjectStatus, SplitMode} from '../../../constants/project';
-import {selectProjects} from '../projects/selectors';
+import {UPLOAD_STATUSES} from '../../../constants/project';
+import {selectCleanupRequests, selectProjects} from '../projects/selectors';
 
 export const selectEntitlement = state => state.account.entitlement;
 
@@ -20,17 +20,24 @@ export const selectUnreportedRecordingIds = state =>
 const selectReservedSplitCount = createSelector(
   selectProjects,
   projects =>
-    projects.filter(
-      ({splitMode, status}) =>
-        splitMode !== SplitMode.None &&
-        [ProjectStatus.Draft, ProjectStatus.Uploading].includes(status),
-    ).length,
+    projects.filter(({status}) => UPLOAD_STATUSES.includes(status)).length,
 );
 
+// The server refunds a split when the cancellation reaches it.
+const selectPendingRefundCount = state =>
+  selectCleanupRequests(state).filter(
+    ({operation}) => operation === 'cancelJob',
+  ).length;
+
 export function selectFreeSplitsLeft(state) {
-  const usedCount =
-    state.account.usage.freeSplitsUsed + selectReservedSplitCount(state);
-  return Math.max(0, FREE_SPLIT_COUNT - usedCount);
+  const chargedCount = Math.max(
+    0,
+    state.account.usage.freeSplitsUsed - selectPendingRefundCount(state),
+  );
+  return Math.max(
+    0,
+    FREE_SPLIT_COUNT - chargedCount - selectReservedSplitCount(state),
+  );
 }
 
 export function selectFreeRecordingsLeft(state) {

@@ -10,7 +10,7 @@ import {getFileExtension} from '../../../utils/projects/titles';
  * @property {string} title
  * @property {string} createdAt ISO 8601.
  * @property {string} updatedAt ISO 8601; the last edit of the project or a track.
- * @property {number} durationMs
+ * @property {number} durationMs Of the source; a take can end later.
  * @property {number} sampleRate Of every track file.
  * @property {string} sourceFile Relative to the documents directory.
  * @property {number} sourceSizeBytes
@@ -28,7 +28,7 @@ import {getFileExtension} from '../../../utils/projects/titles';
  * @property {boolean} isRetrying A request of the split failed and is backing off.
  * @property {boolean} isRestoringStems The split replaces the missing stem files
  *   of a project that was ready. Device backups leave stems out.
- * @property {{bpm: ?number, key: ?object, hasBeats: boolean} | null} analysis
+ * @property {{bpm: ?number, key: ?object} | null} analysis
  */
 
 /** @typedef {ProjectFields & import('../../../constants/mix').MixSettings} Project */

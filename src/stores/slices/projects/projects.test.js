@@ -1,6 +1,8 @@
 import {createToneFile} from '../../../../dev/testing/audioFiles';
+import {failStateWrites} from '../../../../dev/testing/failStateWrites';
 import {seedState} from '../../../../dev/testing/seedState';
 import {setUpTestPhone} from '../../../../dev/testing/testPhone';
+import {getExportsDirectory} from '../../../audio/export';
 import {
   openPcmReader,
   readBeatTimes,
@@ -25,7 +27,6 @@ beforeEach(async () => {
         id: 'older',
         splitMode: 'vocals',
         durationMs: 1000,
-        jobId: 'job',
         beatTimesMs: [0, 500],
         updatedAt: '2026-01-01T00:00:00.000Z',
       },
@@ -99,10 +100,27 @@ describe('duplicateProject', () => {
     expect(await readBeatTimes(fileSystem, copy.id)).toEqual([0, 500]);
   });
 
-  test("does not refer to the original's job", async () => {
-    const copy = await store.dispatch(duplicateProject('older'));
+  test('copies nothing when the copy would not fit', async () => {
+    fileSystem.simulateFreeBytes(20_100_000);
 
-    expect(copy.jobId).toBeNull();
+    await expect(
+      store.dispatch(duplicateProject('older')),
+    ).rejects.toMatchObject({
+      name: 'InsufficientSpaceError',
+    });
+  });
+
+  test('is abandoned when the original is deleted meanwhile', async () => {
+    jest.spyOn(fileSystem, 'getFreeBytes').mockImplementation(async () => {
+      await store.dispatch(deleteProject('older'));
+      return Infinity;
+    });
+
+    await expect(store.dispatch(duplicateProject('older'))).rejects.toThrow(
+      'was deleted',
+    );
+
+    expect(listProjectIds()).toEqual(['newer']);
   });
 
   test('leaves nothing behind when the disk is full', async () => {
@@ -114,5 +132,27 @@ describe('duplicateProject', () => {
 
     expect(await listDirectories()).toEqual(['newer', 'older']);
     expect(listProjectIds()).toEqual(['newer', 'older']);
+  });
+});
+
+describe('deleteProject', () => {
+  test('removes the cached export', async () => {
+    await fileSystem.makeDirectory(getExportsDirectory(fileSystem));
+
+    await store.dispatch(deleteProject('older'));
+
+    expect(await fileSystem.exists(getExportsDirectory(fileSystem))).toBe(
+      false,
+    );
+  });
+
+  test('is saved on a full disk once the files have made room', async () => {
+    const restoreWrites = failStateWrites(phone.services);
+    jest.spyOn(fileSystem, 'remove').mockImplementationOnce(restoreWrites);
+
+    await store.dispatch(deleteProject('older'));
+
+    store = await phone.launchStore();
+    expect(listProjectIds()).toEqual(['newer']);
   });
 });

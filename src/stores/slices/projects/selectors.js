@@ -1,4 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {getTimelineDurationMs} from '../../../audio/playback/trackTiming';
+import {selectProjectTracks} from '../tracks/selectors';
 import {projectsAdapter} from '.';
 
 const entitySelectors = projectsAdapter.getSelectors(state => state.projects);
@@ -15,5 +17,13 @@ export const selectProjects = createSelector(
         Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
     ),
 );
+
+/** The duration that the Mixer shows or, without tracks, that of the source. */
+export function selectProjectDurationMs(state, {id, sampleRate, durationMs}) {
+  const tracks = selectProjectTracks(state, id);
+  return tracks.length > 0
+    ? getTimelineDurationMs(tracks, sampleRate)
+    : durationMs;
+}
 
 export const selectCleanupRequests = state => state.projects.cleanupRequests;

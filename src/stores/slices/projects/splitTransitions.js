@@ -1,4 +1,8 @@
-import {ProjectStatus} from '../../../constants/project';
+import {
+  ProjectStatus,
+  STEM_TYPES_BY_SPLIT_MODE,
+  UPLOAD_STATUSES,
+} from '../../../constants/project';
 import {POLLING_STATUSES, SPLITTING_STATUSES} from './project';
 import {releaseServerResources} from './serverCleanup';
 
@@ -27,6 +31,13 @@ function enterStatus(project, status) {
   project.isRestoringStems &&= status !== Ready;
 }
 
+function hasRequestedLastStem({status, progress, splitMode}) {
+  const stemCount = STEM_TYPES_BY_SPLIT_MODE[splitMode].length;
+  return (
+    status === Downloading && progress >= Math.floor(100 - 100 / stemCount)
+  );
+}
+
 /**
  * The split state machine. Every payload carries `projectId`.
  *
@@ -36,7 +47,7 @@ function enterStatus(project, status) {
  *   ready -> draft, to restore missing stems; cancelling that returns to ready
  */
 export const splitTransitions = {
-  uploadStarted: createTransition([Draft, Uploading], (project, {uploadId}) => {
+  uploadStarted: createTransition(UPLOAD_STATUSES, (project, {uploadId}) => {
     enterStatus(project, Uploading);
     project.uploadId = uploadId;
   }),
@@ -73,8 +84,9 @@ export const splitTransitions = {
     },
   ),
 
-  splitCompleted: createTransition([Downloading], (project, payload) => {
+  splitCompleted: createTransition([Downloading], (project, payload, state) => {
     enterStatus(project, Ready);
+    releaseServerResources(state, project);
     project.durationMs = payload.durationMs;
     project.analysis = payload.analysis;
   }),
@@ -96,13 +108,16 @@ export const splitTransitions = {
   splitCancelled: createTransition(
     [...SPLITTING_STATUSES, Failed],
     (project, _, state) => {
-      releaseServerResources(state, project);
+      // The server refunds nothing once it has sent every stem. Keeping such a
+      // job lets a retry finish without a second free split.
+      if (project.isRestoringStems || !hasRequestedLastStem(project)) {
+        releaseServerResources(state, project);
+      }
       enterStatus(project, project.isRestoringStems ? Ready : Cancelled);
     },
   ),
 
-  stemRestoreRequested: createTransition([Ready], (project, _, state) => {
-    releaseServerResources(state, project);
+  stemRestoreRequested: createTransition([Ready], project => {
     enterStatus(project, Draft);
     project.isRestoringStems = true;
   }),

@@ -1,7 +1,9 @@
 import {getEstimatedProcessingMs} from '../../../api/estimate';
+import {getExportsDirectory} from '../../../audio/export';
 import {
   copyTrackFiles,
-  getProjectDirectory,
+  getProjectPath,
+  getProjectSizeBytes,
   getTrackFilePath,
   readBeatTimes,
   toAbsolutePath,
@@ -9,6 +11,10 @@ import {
 } from '../../../audio/files';
 import {importTrack} from '../../../audio/import';
 import {ProjectStatus, SplitMode} from '../../../constants/project';
+import {
+  checkFreeSpace,
+  FREE_SPACE_MARGIN_BYTES,
+} from '../../../utils/freeSpace';
 import {createId} from '../../../utils/ids';
 import {createCopyTitle} from '../../../utils/projects/titles';
 import {selectSampleRate} from '../settings/selectors';
@@ -18,9 +24,6 @@ import {createProject, projectAdded, projectDeleted} from '.';
 import {getSourceFile} from './project';
 import {selectProjectById} from './selectors';
 
-const getDirectoryPath = (fileSystem, projectId) =>
-  toAbsolutePath(fileSystem, getProjectDirectory(projectId));
-
 /**
  * Records `project` only after `writeFiles` has filled its directory and
  * resolved with its tracks. A failure leaves nothing behind.
@@ -28,7 +31,7 @@ const getDirectoryPath = (fileSystem, projectId) =>
 const addProject =
   (project, writeFiles) =>
   async (dispatch, getState, {fileSystem}) => {
-    const directoryPath = getDirectoryPath(fileSystem, project.id);
+    const directoryPath = getProjectPath(fileSystem, project.id);
     await fileSystem.makeDirectory(directoryPath);
     const tracks = await writeFiles().catch(async error => {
       await fileSystem.remove(directoryPath);
@@ -62,12 +65,14 @@ async function importOriginalTrack(services, project, options) {
  * @param {object} options Also title, durationMs, sourceSizeBytes, splitMode
  *   and audioType.
  * @param {string} options.sourcePath Absolute.
+ * @param {boolean} [options.isOnlyCopy] Keeps the file at `sourcePath` until the
+ *   project is saved, because a launch removes the files of an unsaved project.
  * @param {(fraction: number) => void} [options.onProgress] Of decoding an original.
  * @param {AbortSignal} [options.signal] Aborts decoding an original.
  */
 export const importProject =
-  ({sourcePath, onProgress, signal, ...fields}) =>
-  (dispatch, getState, services) => {
+  ({sourcePath, isOnlyCopy, onProgress, signal, ...fields}) =>
+  async (dispatch, getState, services) => {
     const {fileSystem} = services;
     const id = createId();
     const isOriginalOnly = fields.splitMode === SplitMode.None;
@@ -84,13 +89,22 @@ export const importProject =
       const tracks = isOriginalOnly
         ? [await importOriginalTrack(services, project, decodeOptions)]
         : [];
-      await fileSystem.move(
+      const transferFile = isOnlyCopy ? fileSystem.copy : fileSystem.move;
+      await transferFile(
         sourcePath,
         toAbsolutePath(fileSystem, project.sourceFile),
       );
       return tracks;
     }
-    return dispatch(addProject(project, writeFiles));
+
+    await dispatch(addProject(project, writeFiles));
+    if (isOnlyCopy) {
+      await services
+        .flushState()
+        .then(() => fileSystem.remove(sourcePath))
+        .catch(services.diagnostics.reportError);
+    }
+    return project;
   };
 
 async function copyProjectFiles(fileSystem, original, copy) {
@@ -119,8 +133,9 @@ async function copyTracks(fileSystem, tracks, projectId) {
 }
 
 /**
- * Copies a ready project. The copy shares no file and no server resource with
- * the original. Resolves with the copy.
+ * Resolves with a copy of a ready project, which shares no file with the original.
+ *
+ * @throws {InsufficientSpaceError} Before anything is copied.
  */
 export const duplicateProject =
   projectId =>
@@ -136,29 +151,40 @@ export const duplicateProject =
       createdAt,
       updatedAt: createdAt,
       sourceFile: getSourceFile(id, original.sourceFile),
-      uploadId: null,
-      jobId: null,
       stemTrackIds: {},
     };
 
     async function writeFiles() {
+      const sizeBytes = await getProjectSizeBytes(fileSystem, projectId);
+      await checkFreeSpace(fileSystem, sizeBytes + FREE_SPACE_MARGIN_BYTES);
       await copyProjectFiles(fileSystem, original, copy);
-      return copyTracks(fileSystem, tracks, id);
+      const trackCopies = await copyTracks(fileSystem, tracks, id);
+      // Absent files are skipped, so a deletion does not fail the copying itself.
+      if (!selectProjectById(getState(), projectId)) {
+        throw new Error(
+          `Project ${projectId} was deleted during its duplication`,
+        );
+      }
+      return trackCopies;
     }
     return dispatch(addProject(copy, writeFiles));
   };
 
 /**
- * Removes a project, its tracks and its files, and queues the removal of its
- * server copies. Files that cannot be removed now are removed at the next launch.
+ * Removes a project, its tracks, its files and the cached export, and queues the
+ * removal of its server copies. Files that cannot be removed now are removed at
+ * the next launch.
  */
 export const deleteProject =
   projectId =>
   async (dispatch, getState, {fileSystem, diagnostics, flushState}) => {
     dispatch(projectDeleted({projectId}));
-    await flushState();
+    // On a full disk, saving succeeds only after the files have made room.
+    await flushState().catch(() => {});
     try {
-      await fileSystem.remove(getDirectoryPath(fileSystem, projectId));
+      await fileSystem.remove(getProjectPath(fileSystem, projectId));
+      await fileSystem.remove(getExportsDirectory(fileSystem));
+      await flushState();
     } catch (error) {
       diagnostics.reportError(error);
     }

@@ -1,5 +1,5 @@
 import {format} from 'date-fns/format';
-import {toAbsolutePath} from '../../../audio/files';
+import {getProjectPath, toAbsolutePath} from '../../../audio/files';
 import {
   CAPTURES_DIRECTORY,
   getStagedTakePath,
@@ -38,13 +38,21 @@ const settleTake =
   };
 
 const addTakeTrack = take => async (dispatch, getState, services) => {
+  const {fileSystem} = services;
   const {id, projectId, micModelId} = take;
-  const capture = await openCapture(services.fileSystem, take);
-  if (!capture || !selectProjectById(getState(), projectId)) {
+  const capture = await openCapture(fileSystem, take);
+  const hasProject = () => Boolean(selectProjectById(getState(), projectId));
+  if (!capture || !hasProject()) {
+    return null;
+  }
+  const fileFields = await importCapture(services, take, capture);
+  // The Library is in use while a long take is recovered.
+  if (!hasProject()) {
+    await fileSystem.remove(getProjectPath(fileSystem, projectId));
     return null;
   }
   const track = createTrack({
-    ...(await importCapture(services, take, capture)),
+    ...fileFields,
     id,
     projectId,
     micModelId,
@@ -54,19 +62,21 @@ const addTakeTrack = take => async (dispatch, getState, services) => {
   });
   dispatch(tracksAdded([track]));
   dispatch(countRecording(id));
-  await services.flushState();
   return track;
 };
 
-const saveProjectTake = take => async (dispatch, getState) => {
-  // The track exists already if the app was killed just after adding it.
-  const track =
-    selectTrack(getState(), take.id) ?? (await dispatch(addTakeTrack(take)));
-  await dispatch(settleTake(take));
-  return track && {track};
-};
+const saveProjectTake =
+  take =>
+  async (dispatch, getState, {flushState}) => {
+    // The track exists already if the app was killed just after adding it.
+    const track =
+      selectTrack(getState(), take.id) ?? (await dispatch(addTakeTrack(take)));
+    await flushState();
+    await dispatch(settleTake(take));
+    return track && {track};
+  };
 
-/** The take stays pending until Import has moved or removed the staged file. */
+/** The take stays pending until Import has removed the staged file. */
 const saveNewRecording = take => async (dispatch, getState, services) => {
   const {fileSystem} = services;
   const capture = await openCapture(fileSystem, take);

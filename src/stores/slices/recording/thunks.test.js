@@ -1,3 +1,4 @@
+import {failStateWrites} from '../../../../dev/testing/failStateWrites';
 import {saveState} from '../../../../dev/testing/saveState';
 import {seedState} from '../../../../dev/testing/seedState';
 import {setUpTestPhone} from '../../../../dev/testing/testPhone';
@@ -12,7 +13,8 @@ import {CAPTURES_DIRECTORY} from '../../../audio/recording/takeFiles';
 import {FREE_RECORDING_COUNT} from '../../../constants/account';
 import {StopReason} from '../../../constants/recording';
 import {selectFreeRecordingsLeft} from '../account/selectors';
-import {deleteProject} from '../projects/thunks';
+import {projectDeleted} from '../projects';
+import {deleteProject, importProject} from '../projects/thunks';
 import {deleteAllData} from '../settings/thunks';
 import {trackChanged} from '../tracks';
 import {selectProjectTracks} from '../tracks/selectors';
@@ -151,6 +153,28 @@ describe('a take over a project', () => {
     },
   );
 
+  test('keeps its capture until its track is saved', async () => {
+    const stopTake = await startTake();
+    failStateWrites(phone.services);
+
+    await expect(stopTake()).rejects.toThrow('ENOSPC');
+
+    expect(await listCaptures()).toHaveLength(1);
+  });
+
+  test('leaves no track if its project is deleted while it is saved', async () => {
+    const {audioCodec} = phone.services;
+    const {decodeToWav} = audioCodec;
+    jest.spyOn(audioCodec, 'decodeToWav').mockImplementation(options => {
+      store.dispatch(projectDeleted({projectId: 'song'}));
+      return decodeToWav(options);
+    });
+
+    await recordOneSecond();
+
+    expect(getTakes()).toEqual([]);
+  });
+
   test('is dropped if its project was deleted', async () => {
     await startTake();
     await store.dispatch(deleteProject('song'));
@@ -161,6 +185,9 @@ describe('a take over a project', () => {
 });
 
 describe('a new recording', () => {
+  const importRecording = ({path}) =>
+    store.dispatch(importProject({sourcePath: path, isOnlyCopy: true}));
+
   test('is staged without its count-in', async () => {
     const {file} = await recordOneSecond({...NEW_RECORDING, hasCountIn: true});
 
@@ -181,9 +208,27 @@ describe('a new recording', () => {
     ]);
   });
 
-  test('is not offered again once Import has taken it', async () => {
+  test('survives the system clearing the cache', async () => {
+    const {fileSystem} = phone.services;
     const {file} = await recordOneSecond(NEW_RECORDING);
-    await phone.services.fileSystem.remove(file.path);
+
+    await fileSystem.remove(fileSystem.cacheDirectory);
+
+    expect(await fileSystem.exists(file.path)).toBe(true);
+  });
+
+  test('is kept until the project made from it is saved', async () => {
+    const {file} = await recordOneSecond(NEW_RECORDING);
+    failStateWrites(phone.services);
+
+    await importRecording(file);
+
+    expect(await phone.services.fileSystem.exists(file.path)).toBe(true);
+  });
+
+  test('is not offered again once it is a project', async () => {
+    const {file} = await recordOneSecond(NEW_RECORDING);
+    await importRecording(file);
 
     expect((await relaunchAndRecover()).savedTakes).toEqual([]);
     expect(selectPendingTakes(store.getState())).toEqual({});

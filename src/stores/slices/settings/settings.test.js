@@ -79,6 +79,13 @@ describe('deleteAllData', () => {
     ).toEqual([]);
   });
 
+  test('leaves no project to open while files are being removed', async () => {
+    const deletion = store.dispatch(deleteAllData());
+
+    expect(selectProjects(store.getState())).toEqual([]);
+    await deletion;
+  });
+
   test('removes cached imports', async () => {
     const {fileSystem} = phone.services;
     const path = await createStagingPath(fileSystem, 'wav');

@@ -1,5 +1,6 @@
 import {getExportsDirectory} from '../../../audio/export';
 import {getStagingDirectory} from '../../../audio/import';
+import {projectDeleted} from '../projects';
 import {selectProjects} from '../projects/selectors';
 import {deleteProject} from '../projects/thunks';
 import {deleteRecordingData} from '../recording/thunks';
@@ -13,8 +14,11 @@ export const deleteAllData =
   () =>
   async (dispatch, getState, {fileSystem}) => {
     dispatch(settingsReset());
-    for (const project of selectProjects(getState())) {
-      await dispatch(deleteProject(project.id));
+    const projectIds = selectProjects(getState()).map(({id}) => id);
+    // Removing files takes time, in which no project may be left to open.
+    projectIds.forEach(projectId => dispatch(projectDeleted({projectId})));
+    for (const projectId of projectIds) {
+      await dispatch(deleteProject(projectId));
     }
     await dispatch(deleteRecordingData());
     await fileSystem.remove(getStagingDirectory(fileSystem));

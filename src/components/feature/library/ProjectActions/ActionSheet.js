@@ -10,11 +10,20 @@ import {
   detectMissingStems,
   duplicateProject,
 } from '../../../../stores/slices/projects/thunks';
+import {
+  describeInsufficientSpace,
+  InsufficientSpaceError,
+} from '../../../../utils/freeSpace';
 import AppText from '../../../common/AppText';
 import Row from '../../../common/Row';
 import Sheet from '../../../common/Sheet';
 import {showToast} from '../../../common/ToastHost';
 import Touchable from '../../../common/Touchable';
+
+const DUPLICATION_PROBLEM = {
+  title: "Couldn't duplicate this project",
+  message: 'No copy was made. Try again.',
+};
 
 function ActionRow({isBusy = false, onPress, ...rowProps}) {
   return (
@@ -40,12 +49,12 @@ function useDuplication() {
     try {
       const {title} = await dispatch(duplicateProject(projectId));
       showToast({tone: 'success', title: 'Project duplicated', message: title});
-    } catch {
-      showToast({
-        tone: 'error',
-        title: "Couldn't duplicate this project",
-        message: 'Free up some space on your phone, then try again.',
-      });
+    } catch (error) {
+      const problem =
+        error instanceof InsufficientSpaceError
+          ? describeInsufficientSpace(error)
+          : DUPLICATION_PROBLEM;
+      showToast({tone: 'error', ...problem});
     } finally {
       setIsDuplicating(false);
     }
@@ -105,7 +114,7 @@ export default function ActionSheet({project, panel, onPanelChange, onOpen}) {
           onPress={closeAndRun(() => startDuplication(project.id))}
         />
       )}
-      {/* Deleting the original during a copy would leave the copy without files. */}
+      {/* Deleting the original during a copy would lose both. */}
       <ActionRow
         icon="trash-can-outline"
         title="Delete"

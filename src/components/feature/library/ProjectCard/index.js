@@ -3,6 +3,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {colors} from '../../../../constants/theme';
 import {selectIsOnline} from '../../../../stores/slices/device/selectors';
+import {selectProjectDurationMs} from '../../../../stores/slices/projects/selectors';
 import {
   getOverallPercent,
   getStatusBadge,
@@ -30,8 +31,11 @@ const MIN_WIDTH_FOR_ARTWORK = 350;
 function ProjectCard({project, nowMs, onOpen, onRetry, onShowActions}) {
   const {width, fontScale} = useWindowDimensions();
   const isOnline = useSelector(selectIsOnline);
+  const durationMs = useSelector(state =>
+    selectProjectDurationMs(state, project),
+  );
   const badge = getStatusBadge(project);
-  const details = listProjectDetails(project, {isOnline, nowMs});
+  const details = listProjectDetails(project, {durationMs, isOnline, nowMs});
   const percent = getOverallPercent(project);
   const hasRetry = isRetryable(project);
 

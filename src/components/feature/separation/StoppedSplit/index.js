@@ -24,16 +24,17 @@ export default function StoppedSplit({project}) {
   const dispatch = useDispatch();
   const retrySplit = useRetrySplit();
   const isSubscribed = useSelector(selectIsSubscribed);
-  const isRefunded =
-    !isSubscribed && !project.jobId && project.errorCode !== 'quota_exceeded';
+  const hasQuotaNote = !isSubscribed && project.errorCode !== 'quota_exceeded';
 
   return (
     <ScreenBody
       footer={
         <>
-          {isRefunded && (
+          {hasQuotaNote && (
             <AppText variant="caption" color={colors.textSecondary} isCentered>
-              This didn't use a free split.
+              {project.jobId
+                ? "Retry won't use another free split."
+                : "This didn't use a free split."}
             </AppText>
           )}
           <Button

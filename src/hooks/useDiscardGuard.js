@@ -2,9 +2,9 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 
 /**
- * While `hasUnsavedWork`, holds back leaving the screen, and any action passed
- * to `runAfterDiscard`, until the user confirms. Replacing the screen is how
- * saved work moves on, so that is let through.
+ * While `hasUnsavedWork`, defers leaving the screen, and any action passed to
+ * `runAfterDiscard`, until the user confirms. A REPLACE action follows a save,
+ * so it is not deferred.
  *
  * @returns {{runAfterDiscard: (action: () => void) => void, dialogProps: object}}
  *   `dialogProps` go to a ConfirmDialog.
