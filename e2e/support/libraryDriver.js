@@ -1,5 +1,7 @@
 import {expect} from '@playwright/test';
 
+export const FULL_STEM_NAMES = ['Vocals', 'Drums', 'Bass', 'Guitar', 'Other'];
+
 /**
  * @param {import('@playwright/test').Page} page
  * @param {ReturnType<import('./appDriver').createAppDriver>} app

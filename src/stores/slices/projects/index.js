@@ -69,6 +69,7 @@ export const {
   splitCompleted,
   splitFailed,
   splitCancelled,
+  splitSkipped,
   splitRetried,
   stemRestoreRequested,
 } = projectsSlice.actions;

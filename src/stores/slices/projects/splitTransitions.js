@@ -1,5 +1,6 @@
 import {
   ProjectStatus,
+  SplitMode,
   STEM_TYPES_BY_SPLIT_MODE,
   UPLOAD_STATUSES,
 } from '../../../constants/project';
@@ -44,6 +45,7 @@ function hasRequestedLastStem({status, progress, splitMode}) {
  *   draft -> uploading -> queued <-> processing -> downloading -> ready
  *   any of the first five -> failed | cancelled
  *   failed | cancelled -> draft, or downloading when the job was kept
+ *   failed | cancelled -> ready, with the original as the only track
  *   ready -> draft, to restore missing stems; cancelling that returns to ready
  */
 export const splitTransitions = {
@@ -120,6 +122,12 @@ export const splitTransitions = {
   stemRestoreRequested: createTransition([Ready], project => {
     enterStatus(project, Draft);
     project.isRestoringStems = true;
+  }),
+
+  splitSkipped: createTransition([Failed, Cancelled], (project, _, state) => {
+    releaseServerResources(state, project);
+    enterStatus(project, Ready);
+    project.splitMode = SplitMode.None;
   }),
 
   splitRetried: createTransition([Failed, Cancelled], project => {

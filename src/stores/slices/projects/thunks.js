@@ -20,7 +20,13 @@ import {createCopyTitle} from '../../../utils/projects/titles';
 import {selectSampleRate} from '../settings/selectors';
 import {createTrack, tracksAdded} from '../tracks';
 import {selectProjectTracks} from '../tracks/selectors';
-import {createProject, projectAdded, projectDeleted} from '.';
+import {
+  createProject,
+  projectAdded,
+  projectDeleted,
+  splitCancelled,
+  splitSkipped,
+} from '.';
 import {getSourceFile} from './project';
 import {selectProjectById} from './selectors';
 
@@ -105,6 +111,29 @@ export const importProject =
         .catch(services.diagnostics.reportError);
     }
     return project;
+  };
+
+/**
+ * Makes a failed or cancelled project ready without splitting it: with the
+ * tracks it already had, or else with its source as the only track.
+ *
+ * @param {{projectId: string, signal: AbortSignal}} options
+ */
+export const openWithoutStems =
+  ({projectId, signal}) =>
+  async (dispatch, getState, services) => {
+    const project = selectProjectById(getState(), projectId);
+    if (project.isRestoringStems) {
+      dispatch(splitCancelled({projectId}));
+      return;
+    }
+    const sourcePath = toAbsolutePath(services.fileSystem, project.sourceFile);
+    const track = await importOriginalTrack(services, project, {
+      sourcePath,
+      signal,
+    });
+    dispatch(tracksAdded([track]));
+    dispatch(splitSkipped({projectId}));
   };
 
 async function copyProjectFiles(fileSystem, original, copy) {

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {ProjectStatus} from '../../../../constants/project';
 import {colors} from '../../../../constants/theme';
 import {useRetrySplit} from '../../../../hooks/useRetrySplit';
 import {selectIsSubscribed} from '../../../../stores/slices/account/selectors';
-import {splitCancelled} from '../../../../stores/slices/projects';
 import {describeFailure} from '../../../../utils/projects/splitWording';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import EmptyState from '../../../common/EmptyState';
 import ScreenBody from '../../../common/ScreenBody';
+import SkipSplitButton from './SkipSplitButton';
 
 const CANCELLED_STATE = {
   icon: 'stop-circle-outline',
@@ -21,7 +21,6 @@ const CANCELLED_STATE = {
 /** Shows why a failed or cancelled split stopped, and offers to retry it. */
 export default function StoppedSplit({project}) {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const retrySplit = useRetrySplit();
   const isSubscribed = useSelector(selectIsSubscribed);
   const hasQuotaNote = !isSubscribed && project.errorCode !== 'quota_exceeded';
@@ -42,18 +41,14 @@ export default function StoppedSplit({project}) {
             icon="refresh"
             onPress={() => retrySplit(project)}
           />
-          {project.isRestoringStems ? (
-            <Button
-              variant="secondary"
-              label="Open without stems"
-              onPress={() => dispatch(splitCancelled({projectId: project.id}))}
-            />
-          ) : (
+          {project.jobId && !project.isRestoringStems ? (
             <Button
               variant="secondary"
               label="Not now"
               onPress={() => navigation.goBack()}
             />
+          ) : (
+            <SkipSplitButton projectId={project.id} />
           )}
         </>
       }>
