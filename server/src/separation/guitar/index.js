@@ -1,12 +1,31 @@
 import {join} from 'node:path';
-import {applyMasks} from '../../audio/stft.js';
+import {
+  addMaskedSpectrum,
+  generateSpectra,
+  synthesizeSamples,
+} from '../../audio/stft.js';
 import {estimateMasks, loadNetwork} from './masks.js';
 import {computeSpectrogram, FFT_SIZE} from './spectrogram.js';
+import {designWienerFilter} from './wienerFilter.js';
 
 const MODEL_PATH = join(import.meta.dirname, 'guitar.onnx');
 const STFT_LAYOUT = {fftSize: FFT_SIZE, hopSize: FFT_SIZE / 2};
 
 let sessionPromise;
+
+/** Yields the spectra of one output channel, which draws on both input channels. */
+function* filterSpectra(channels, filter, outputChannel) {
+  const inputs = channels.map(samples => generateSpectra(samples, STFT_LAYOUT));
+  const buffer = new Float32Array(FFT_SIZE);
+  for (const gains of filter) {
+    buffer.fill(0);
+    inputs.forEach((spectra, inputChannel) => {
+      const mask = gains[outputChannel][inputChannel];
+      addMaskedSpectrum(buffer, spectra.next().value, mask);
+    });
+    yield buffer;
+  }
+}
 
 /**
  * Finds the guitar in the stem that a four-stem model calls "other". Calls
@@ -17,9 +36,14 @@ let sessionPromise;
  */
 export async function extractGuitar({other}) {
   sessionPromise ??= loadNetwork(MODEL_PATH);
-  const masks = await estimateMasks(
-    await sessionPromise,
-    computeSpectrogram(other, STFT_LAYOUT),
+  const spectrogram = computeSpectrogram(other, STFT_LAYOUT);
+  const masks = await estimateMasks(await sessionPromise, spectrogram);
+  const filter = designWienerFilter(spectrogram, masks);
+  return other.map(({length}, channel) =>
+    synthesizeSamples(
+      filterSpectra(other, filter, channel),
+      length,
+      STFT_LAYOUT,
+    ),
   );
-  return other.map(samples => applyMasks(samples, masks, STFT_LAYOUT));
 }

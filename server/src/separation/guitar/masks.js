@@ -6,11 +6,15 @@ import {
   describeFrame,
 } from './networkInputs.js';
 import {interpolateMask, PARTIALS_PER_FRAME} from './partials.js';
+import {BIN_COUNT} from './spectrogram.js';
 
-/** Returns evenly spaced contexts that cover all frames and overlap by a third or more. */
+/** In frames. Keeps a held note from fluttering between the two stems. */
+const SMOOTHING_RADIUS = 3;
+
+/** Returns evenly spaced contexts that cover all frames and overlap by a sixth or more. */
 function planContextStarts(frameCount) {
   const lastStart = Math.max(0, frameCount - CONTEXT_FRAME_COUNT);
-  const stepCount = Math.ceil(lastStart / ((2 / 3) * CONTEXT_FRAME_COUNT));
+  const stepCount = Math.ceil(lastStart / ((5 / 6) * CONTEXT_FRAME_COUNT));
   const starts = Array.from({length: stepCount}, (_, index) =>
     Math.round((index * lastStart) / stepCount),
   );
@@ -37,6 +41,28 @@ async function estimateShares(session, frames) {
   return sums.map((row, frame) => row.map(sum => sum / totalWeights[frame]));
 }
 
+/** Averages each partial's share with those of the same note in nearby frames. */
+function smoothShares(frames, shares, frame) {
+  const sums = new Float64Array(BIN_COUNT);
+  const totalWeights = new Float64Array(BIN_COUNT);
+  const first = Math.max(0, frame - SMOOTHING_RADIUS);
+  const last = Math.min(frames.length - 1, frame + SMOOTHING_RADIUS);
+  for (let neighbor = first; neighbor <= last; neighbor++) {
+    const {bins, weights} = frames[neighbor];
+    const taper = SMOOTHING_RADIUS + 1 - Math.abs(neighbor - frame);
+    bins.forEach((center, partial) => {
+      for (let bin = center - 1; bin <= center + 1; bin++) {
+        sums[bin] += taper * weights[partial] * shares[neighbor][partial];
+        totalWeights[bin] += taper * weights[partial];
+      }
+    });
+  }
+  return Float32Array.from(
+    frames[frame].bins,
+    bin => sums[bin] / (totalWeights[bin] + Number.MIN_VALUE),
+  );
+}
+
 /**
  * Loads a model on one thread, because its callers run one process per core.
  *
@@ -57,5 +83,7 @@ export async function estimateMasks(session, spectrogram) {
     describeFrame(extractor, frame),
   );
   const shares = await estimateShares(session, frames);
-  return frames.map(({bins}, frame) => interpolateMask(bins, shares[frame]));
+  return frames.map(({bins}, frame) =>
+    interpolateMask(bins, smoothShares(frames, shares, frame)),
+  );
 }

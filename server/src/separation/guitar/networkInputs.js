@@ -1,4 +1,5 @@
 import {Tensor} from 'onnxruntime-node';
+import {computeSum} from '../../analysis/statistics.js';
 import {FEATURE_COUNT} from './features.js';
 import {findPartialBins, PARTIALS_PER_FRAME} from './partials.js';
 
@@ -87,7 +88,7 @@ export function buildNetworkInputs(frames) {
     inputs[name] = new Tensor(data, [rowCount, width]);
   }
   const weights = inputs.weights.data;
-  const totalWeight = weights.reduce((sum, weight) => sum + weight);
+  const totalWeight = computeSum(weights);
   if (totalWeight > 0) {
     weights.set(weights.map(weight => weight / totalWeight));
   }

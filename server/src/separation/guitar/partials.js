@@ -1,3 +1,4 @@
+import {computeMean} from '../../analysis/statistics.js';
 import {
   BIN_COUNT,
   FFT_SIZE,
@@ -86,7 +87,7 @@ export function findPartialBins(levels) {
  * @returns {Float32Array} FFT_SIZE / 2 gains.
  */
 export function interpolateMask(bins, gains) {
-  const meanGain = gains.reduce((sum, gain) => sum + gain) / gains.length;
+  const meanGain = computeMean(gains);
   const weights = new Float32Array(FFT_SIZE / 2).fill(MEAN_MASK_WEIGHT);
   const mask = new Float32Array(FFT_SIZE / 2).fill(MEAN_MASK_WEIGHT * meanGain);
   bins.forEach((center, index) => {
