@@ -7,17 +7,18 @@ import {renderPerformance} from './data/performances.js';
 import {listRecordings, listSoundFonts} from './data/sources.js';
 import {Random} from './random.js';
 
+const KEY_COUNT = 12;
 const CLIP_COUNTS = {
   guitar: [
-    {split: 'validation', excerptCount: 48, performanceCount: 50},
-    {split: 'training', excerptCount: 240, performanceCount: 1200},
+    {split: 'validation', excerptCount: 48, performanceCount: 72},
+    {split: 'training', excerptCount: 240, performanceCount: 1440},
   ],
   other: [
-    {split: 'validation', excerptCount: 30, performanceCount: 90},
-    {split: 'training', excerptCount: 360, performanceCount: 1500},
+    {split: 'validation', excerptCount: 30, performanceCount: 120},
+    {split: 'training', excerptCount: 300, performanceCount: 1800},
   ],
   bleed: [
-    {split: 'validation', excerptCount: 0, performanceCount: 10},
+    {split: 'validation', excerptCount: 0, performanceCount: 24},
     {split: 'training', excerptCount: 0, performanceCount: 60},
   ],
 };
@@ -33,7 +34,7 @@ async function renderExcerpts(split, count) {
       index < count;
       index += recordings.length
     ) {
-      await renderClip(`${split}/${label}/excerpt-${index}`, async random => {
+      await renderClip({split, kind: 'excerpt', index}, async random => {
         channels ??= await readChannels(recording);
         return drawExcerpt(random, channels, SOURCE_SECONDS);
       });
@@ -44,11 +45,12 @@ async function renderExcerpts(split, count) {
 async function renderPerformances(split, count) {
   const soundFonts = listSoundFonts(shareDirectory, split);
   for (let index = 0; index < count; index++) {
-    await renderClip(`${split}/${label}/performance-${index}`, random =>
+    await renderClip({split, kind: 'performance', index}, (random, key) =>
       renderPerformance(random, {
         label,
         split,
         soundFonts,
+        key,
         seconds: SOURCE_SECONDS,
       }),
     );
@@ -56,10 +58,12 @@ async function renderPerformances(split, count) {
 }
 
 /** A clip's name is its seed, so an interrupted run can resume. */
-async function renderClip(name, render) {
+async function renderClip({split, kind, index}, render) {
+  const key = index % KEY_COUNT;
+  const name = `${split}/${key}/${label}/${kind}-${index}`;
   const path = join(clipDirectory, name);
   if (!existsSync(path)) {
-    writeClip(path, await render(new Random(name)));
+    writeClip(path, await render(new Random(name), key));
   }
 }
 

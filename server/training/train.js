@@ -8,10 +8,10 @@ import {Random} from './random.js';
 
 /** Part of the recipe: each worker adds its own batch to a step. */
 const WORKER_COUNT = 3;
-const PEAK_LEARNING_RATE = 0.006;
+const PEAK_LEARNING_RATE = 0.0035;
 const WARMUP_STEP_COUNT = 50;
 /** The learning rate falls linearly to zero over this final share of the run. */
-const DECAY_FRACTION = 0.7;
+const DECAY_FRACTION = 0.6;
 const STEPS_PER_REPORT = 100;
 
 const [clipDirectory, modelPath, stepCountText] = process.argv.slice(2);

@@ -1,7 +1,8 @@
 // A clip is the 16-bit spectrogram of one source. Mixing spectrograms spares
 // the trainer a Fourier transform per example.
 import {mkdirSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
-import {dirname, join} from 'node:path';
+import {basename, dirname, join} from 'node:path';
+import {computeRms} from '../../src/analysis/statistics.js';
 import {INT16_FULL_SCALE, measurePeak} from '../../src/audio/pcm.js';
 import {CONTEXT_FRAME_COUNT} from '../../src/separation/guitar/networkInputs.js';
 import {
@@ -10,7 +11,7 @@ import {
   VALUES_PER_FRAME,
 } from '../../src/separation/guitar/spectrogram.js';
 import {MODEL_SAMPLE_RATE} from '../../src/separation/segments.js';
-import {measureRms, SAMPLE_RATE} from './signal.js';
+import {SAMPLE_RATE} from './signal.js';
 
 export const CLIP_LENGTH = CONTEXT_FRAME_COUNT * VALUES_PER_FRAME;
 /** Leaves 44 dB of headroom for partials and puts rounding noise at -57 dB. */
@@ -31,17 +32,18 @@ export function writeClip(path, channels) {
     start,
     start + CLIP_LENGTH,
   );
-  const rms = measureRms(spectrogram);
+  const rms = computeRms(spectrogram);
   if (rms > MIN_AUDIBLE_RMS) {
     const gain = Math.min(
       CLIP_RMS / rms,
       (INT16_FULL_SCALE - 1) / measurePeak(spectrogram),
     );
     mkdirSync(dirname(path), {recursive: true});
-    writeFileSync(
-      path,
-      new Int16Array(spectrogram.map(value => Math.round(gain * value))),
-    );
+    const values = new Int16Array(CLIP_LENGTH);
+    for (let index = 0; index < CLIP_LENGTH; index++) {
+      values[index] = Math.floor(gain * spectrogram[index] + 0.5);
+    }
+    writeFileSync(path, values);
   }
 }
 
@@ -50,15 +52,23 @@ export function readClip(path) {
   return new Int16Array(bytes.buffer, bytes.byteOffset, CLIP_LENGTH);
 }
 
-/** @returns {Record<'guitar' | 'other' | 'bleed', string[]>} Paths by label. */
+/**
+ * Clips are stored as `<split>/<key>/<label>/<name>`. Mixing within one key
+ * makes partials coincide, as they do when instruments play together.
+ *
+ * @returns {Record<'guitar' | 'other' | 'bleed', string[]>[]} Paths by key and label.
+ */
 export function listClips(clipDirectory, split) {
-  const splitDirectory = join(clipDirectory, split);
-  return Object.fromEntries(
-    readdirSync(splitDirectory).map(label => [
-      label,
-      readdirSync(join(splitDirectory, label))
-        .sort()
-        .map(name => join(splitDirectory, label, name)),
-    ]),
+  const listPaths = directory =>
+    readdirSync(directory)
+      .sort()
+      .map(name => join(directory, name));
+  return listPaths(join(clipDirectory, split)).map(keyDirectory =>
+    Object.fromEntries(
+      listPaths(keyDirectory).map(directory => [
+        basename(directory),
+        listPaths(directory),
+      ]),
+    ),
   );
 }

@@ -27,6 +27,9 @@ const NOTE_NAMES = [
 ];
 const SYNTH_BLOCK_SIZE = 128;
 const DRUM_CHANNEL = 9;
+const BANK_SELECT = 0;
+/** Holds alternatives such as the twelve-string; absent ones fall back to bank 0. */
+const VARIATION_BANK = 8;
 /** Stands for the General MIDI drum kit, which has a channel and no program. */
 export const DRUM_KIT = -1;
 
@@ -93,6 +96,7 @@ export function createSampledInstrument(random, name) {
  * @returns {import('./sampler.js').Instrument}
  */
 export function createSoundFontInstrument(random, path, program) {
+  const bank = random.drawItem([0, 0, VARIATION_BANK]);
   const velocity = random.drawInteger(60, 120);
   const channel = program === DRUM_KIT ? DRUM_CHANNEL : 0;
   return async (pitch, seconds) => {
@@ -100,6 +104,7 @@ export function createSoundFontInstrument(random, path, program) {
     const [left, right] = [0, 1].map(
       () => new Float32Array(countSamples(seconds)),
     );
+    synth.controllerChange(channel, BANK_SELECT, bank);
     synth.programChange(channel, Math.max(0, program));
     synth.noteOn(channel, pitch, velocity);
     for (let start = 0; start < left.length; start += SYNTH_BLOCK_SIZE) {

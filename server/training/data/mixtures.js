@@ -151,7 +151,7 @@ function degradeSpectrogram(spectrogram, random) {
  * Mixes random clips into an imitation of the first stage's "other" stem.
  *
  * @param {Random} random
- * @param {Record<string, string[]>} clipPaths From `listClips`.
+ * @param {Record<string, string[]>[]} clipPaths From `listClips`.
  * @returns {{guitar: Float32Array, mixture: Float32Array, degraded: Float32Array, counts: object, isMono: boolean}}
  *   Spectrograms of the guitars, of all sources, and of what the network hears.
  */
@@ -160,10 +160,11 @@ export function drawMixture(random, clipPaths) {
     ...random.drawWeighted(ENSEMBLES),
     bleed: random.drawInteger(0, 1),
   };
+  const pathsByLabel = random.drawItem(clipPaths);
   const isMono = random.drawBoolean(MONO_PROBABILITY);
   const addLabel = (target, label, gain) =>
     addSources(target, random, {
-      paths: clipPaths[label],
+      paths: pathsByLabel[label],
       count: counts[label],
       gain,
       isMono,

@@ -1,4 +1,11 @@
 /**
+ * Each `compose` function maps a Random and a Part to notes.
+ *
+ * @typedef {object} Part
+ * @property {number} seconds
+ * @property {number} key Pitch class of the major scale's tonic.
+ * @property {[number, number]} pitchRange MIDI note numbers.
+ *
  * @typedef {object} Note
  * @property {number} start In seconds.
  * @property {number} duration In seconds.
@@ -42,13 +49,12 @@ function drawChord(random, key) {
   );
 }
 
-/** Returns timed events over a random tempo, key and chord progression. */
-function drawEvents(random, seconds, rhythmNames) {
+/** Returns timed events over a random tempo and chord progression. */
+function drawEvents(random, {seconds, key}, rhythmNames) {
   const stepSeconds = 15 / random.drawUniform(65, 165);
   const lengths = RHYTHMS[random.drawItem(rhythmNames)];
-  const key = random.drawInteger(0, 11);
-  const restProbability = random.drawItem([0, 0, 0.15, 0.4]);
-  const legato = random.drawItem([1, 1, random.drawUniform(0.35, 0.95)]);
+  const restProbability = random.drawItem([0, 0, 0.1, 0.25, 0.5]);
+  const legato = random.drawItem([1.05, 1.05, 1, 0.75, 0.45]);
   const events = [];
   for (let bar = 0; bar * STEPS_PER_BAR * stepSeconds < seconds; bar++) {
     const chord = drawChord(random, key);
@@ -61,7 +67,6 @@ function drawEvents(random, seconds, rhythmNames) {
         gain: random.drawGain(step % 4 === 0 ? -3 : -7, 0),
         secondsToBarEnd: (barEnd - step) * stepSeconds,
         chord,
-        key,
       });
       step += length;
     }
@@ -95,13 +100,13 @@ function spreadChord(random, event, pitches, gapSeconds) {
   }));
 }
 
-export function composeStrumming(random, seconds) {
+export function composeStrumming(random, part) {
   const fret = random.drawItem([0, 0, 2, 3, 5, 7, 9]);
   const lowestString = random.drawInteger(0, 3);
   const stringCount = random.drawInteger(3, 6);
   const gapSeconds = random.drawLogUniform(0.002, 0.016);
   const muteProbability = random.drawItem([0, 0, 0.3]);
-  return drawEvents(random, seconds, Object.keys(RHYTHMS)).flatMap(
+  return drawEvents(random, part, Object.keys(RHYTHMS)).flatMap(
     (event, index) => {
       const pitches = voiceOnStrings(event.chord, fret).slice(
         lowestString,
@@ -118,7 +123,7 @@ export function composeStrumming(random, seconds) {
   );
 }
 
-export function composePowerChords(random, seconds) {
+export function composePowerChords(random, part) {
   const lowestPitch = random.drawInteger(38, 50);
   const intervals = random.drawItem([
     [0, 7],
@@ -128,34 +133,32 @@ export function composePowerChords(random, seconds) {
     [0],
   ]);
   const muteProbability = random.drawItem([0, 0, 0.4, 0.8]);
-  return drawEvents(random, seconds, [
-    'fast',
-    'even',
-    'mixed',
-    'relaxed',
-  ]).flatMap(event => {
-    const root = random.drawBoolean(0.75)
-      ? event.chord[0]
-      : random.drawItem(event.chord);
-    const pitches = intervals.map(
-      interval => raiseToPitchClass(lowestPitch, [root]) + interval,
-    );
-    const stroke = {
-      ...event,
-      isMuted: random.drawBoolean(muteProbability),
-      bend: random.drawBoolean(0.08) ? -2 : 0,
-    };
-    return spreadChord(random, stroke, pitches, 0.005);
-  });
+  return drawEvents(random, part, ['fast', 'even', 'mixed', 'relaxed']).flatMap(
+    event => {
+      const root = random.drawBoolean(0.75)
+        ? event.chord[0]
+        : random.drawItem(event.chord);
+      const pitches = intervals.map(
+        interval => raiseToPitchClass(lowestPitch, [root]) + interval,
+      );
+      const stroke = {
+        ...event,
+        isMuted: random.drawBoolean(muteProbability),
+        bend: random.drawBoolean(0.08) ? -2 : 0,
+      };
+      return spreadChord(random, stroke, pitches, 0.005);
+    },
+  );
 }
 
-export function composeArpeggio(random, seconds, [minPitch, maxPitch]) {
+export function composeArpeggio(random, part) {
+  const [minPitch, maxPitch] = part.pitchRange;
   const lowestPitch = random.drawInteger(
     minPitch,
     Math.max(minPitch, maxPitch - 26),
   );
   const ringFactor = random.drawItem([1, 3, 6]);
-  return drawEvents(random, seconds, ['fast', 'even', 'even', 'mixed']).map(
+  return drawEvents(random, part, ['fast', 'even', 'even', 'mixed']).map(
     event => ({
       ...event,
       pitch: random.drawItem(voiceOnKeys(event.chord, lowestPitch, 6)),
@@ -168,11 +171,12 @@ export function composeArpeggio(random, seconds, [minPitch, maxPitch]) {
   );
 }
 
-export function composeChords(random, seconds, [minPitch, maxPitch]) {
+export function composeChords(random, part) {
+  const [minPitch, maxPitch] = part.pitchRange;
   const lowestPitch = random.drawInteger(minPitch, maxPitch - 18);
   const noteCount = random.drawInteger(2, 5);
   const gapSeconds = random.drawLogUniform(0.0005, 0.008);
-  return drawEvents(random, seconds, [
+  return drawEvents(random, part, [
     ...Object.keys(RHYTHMS),
     'relaxed',
     'sustained',
@@ -186,11 +190,12 @@ export function composeChords(random, seconds, [minPitch, maxPitch]) {
   });
 }
 
-export function composeMelody(random, seconds, [minPitch, maxPitch]) {
+export function composeMelody(random, part) {
+  const [minPitch, maxPitch] = part.pitchRange;
   const scale = random.drawItem([MAJOR_SCALE, PENTATONIC_SCALE]);
   const harmonyIntervals = random.drawItem([[0], [0], [0], [0, 3], [0, -12]]);
   let position = random.drawInteger(minPitch + 8, maxPitch - 4);
-  return drawEvents(random, seconds, [
+  return drawEvents(random, part, [
     'fast',
     'mixed',
     'mixed',
@@ -200,7 +205,7 @@ export function composeMelody(random, seconds, [minPitch, maxPitch]) {
       minPitch + 4,
       Math.min(maxPitch, position + random.drawInteger(-4, 4)),
     );
-    const pitchClasses = scale.map(degree => (event.key + degree) % 12);
+    const pitchClasses = scale.map(degree => (part.key + degree) % 12);
     const pitches = harmonyIntervals.map(interval =>
       raiseToPitchClass(position + interval, pitchClasses),
     );
@@ -209,21 +214,38 @@ export function composeMelody(random, seconds, [minPitch, maxPitch]) {
 }
 
 /** A melody with string bends, slides and finger vibrato. */
-export function composeLead(random, seconds, pitchRange) {
-  return composeMelody(random, seconds, pitchRange).map(note => ({
+export function composeLead(random, part) {
+  return composeMelody(random, part).map(note => ({
     ...note,
     bend: random.drawBoolean(0.25) ? random.drawItem([-2, -2, -1, 1, 2]) : 0,
     vibrato: random.drawBoolean(0.5) ? random.drawUniform(0.05, 0.45) : 0,
   }));
 }
 
-export function composeTwoHands(random, seconds) {
+/** A repeated figure of single notes or double stops. */
+export function composeRiff(random, part) {
+  const lowestPitch = part.pitchRange[0] + random.drawInteger(0, 22);
+  const pitchClasses = PENTATONIC_SCALE.map(degree => (part.key + degree) % 12);
+  const figure = Array.from({length: random.drawInteger(3, 8)}, () =>
+    voiceOnKeys(
+      pitchClasses,
+      lowestPitch + random.drawInteger(0, 9),
+      random.drawItem([1, 1, 2]),
+    ),
+  );
+  return drawEvents(random, part, ['fast', 'even', 'mixed']).flatMap(
+    (event, index) =>
+      spreadChord(random, event, figure[index % figure.length], 0.004),
+  );
+}
+
+export function composeTwoHands(random, part) {
   const composeAccompaniment = random.drawItem([
     composeChords,
     composeArpeggio,
   ]);
   return [
-    ...composeAccompaniment(random, seconds, [36, 72]),
-    ...composeMelody(random, seconds, [56, 88]),
+    ...composeAccompaniment(random, {...part, pitchRange: [36, 72]}),
+    ...composeMelody(random, {...part, pitchRange: [56, 88]}),
   ];
 }

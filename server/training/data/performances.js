@@ -1,227 +1,7 @@
-// The recipe: which instruments play which parts through which effects.
 import * as effects from './effects.js';
-import {
-  createSampledInstrument,
-  createSoundFontInstrument,
-  DRUM_KIT,
-} from './library.js';
-import * as parts from './parts.js';
+import {DEFAULT_FAMILY, FAMILIES} from './families.js';
+import {createSampledInstrument, createSoundFontInstrument} from './library.js';
 import {playNotes} from './sampler.js';
-import * as synthesizers from './synthesizers.js';
-
-const listRange = (first, last) =>
-  Array.from({length: last - first + 1}, (_, index) => first + index);
-
-const RHYTHM_GUITAR = [
-  parts.composeStrumming,
-  parts.composeStrumming,
-  parts.composeArpeggio,
-  parts.composeArpeggio,
-  parts.composeLead,
-];
-const ROCK_GUITAR = [
-  parts.composeStrumming,
-  parts.composeStrumming,
-  parts.composePowerChords,
-  parts.composeArpeggio,
-  parts.composeLead,
-  parts.composeLead,
-];
-const KEYS = [
-  parts.composeChords,
-  parts.composeChords,
-  parts.composeTwoHands,
-  parts.composeArpeggio,
-  parts.composeMelody,
-];
-const SECTION = [
-  parts.composeChords,
-  parts.composeChords,
-  parts.composeMelody,
-  parts.composeLead,
-];
-const SYNTH = [
-  parts.composeChords,
-  parts.composeChords,
-  parts.composeArpeggio,
-  parts.composeMelody,
-  parts.composeLead,
-];
-
-const ACOUSTIC = {composers: RHYTHM_GUITAR, pitchRange: [40, 76]};
-const ELECTRIC = {
-  composers: ROCK_GUITAR,
-  pitchRange: [42, 82],
-  amplifierProbability: 0.9,
-  maxDrive: 25,
-  pedalProbability: 0.15,
-};
-const ELECTRIC_KEYS = {
-  composers: KEYS,
-  amplifierProbability: 0.2,
-  pedalProbability: 0.2,
-};
-
-const DEFAULT_FAMILY = {
-  pitchRange: [42, 86],
-  amplifierProbability: 0,
-  maxDrive: 0.8,
-  pedalProbability: 0,
-  rotaryProbability: 0,
-  maxReleaseSeconds: 0.06,
-};
-
-/**
- * Weighted instrument families for each label. A family plays General MIDI
- * `programs`, recorded `sampleSets` or a synthesizer.
- */
-const FAMILIES = {
-  guitar: [
-    [20, {...ELECTRIC, sampleSets: ['guitar-electric']}],
-    [
-      7,
-      {...ELECTRIC, sampleSets: ['guitar-acoustic'], amplifierProbability: 1},
-    ],
-    [20, {...ELECTRIC, programs: [25, 26, 27, 27, 27, 28]}],
-    [
-      8,
-      {...ELECTRIC, programs: [29, 30], amplifierProbability: 0.5, maxDrive: 2},
-    ],
-    [20, {...ELECTRIC, createInstrument: synthesizers.createElectricString}],
-    [
-      14,
-      {
-        ...ACOUSTIC,
-        sampleSets: ['guitar-acoustic', 'guitar-acoustic', 'guitar-nylon'],
-      },
-    ],
-    [11, {...ACOUSTIC, programs: [24, 25, 25]}],
-  ],
-  other: [
-    [7, {composers: KEYS, sampleSets: ['piano'], maxReleaseSeconds: 0.2}],
-    [11, {composers: KEYS, programs: [0, 0, 1, 2, 3], maxReleaseSeconds: 0.2}],
-    // Electric pianos, harpsichord and clavinet.
-    [
-      11,
-      {...ELECTRIC_KEYS, programs: [4, 4, 5, 6, 7, 7], pitchRange: [38, 80]},
-    ],
-    // Mallets.
-    [3, {composers: KEYS, programs: listRange(8, 14), pitchRange: [55, 90]}],
-    // Organs, accordions and harmonica.
-    [
-      7,
-      {
-        ...ELECTRIC_KEYS,
-        programs: [16, 17, 18, ...listRange(16, 23)],
-        rotaryProbability: 0.3,
-      },
-    ],
-    [
-      9,
-      {
-        ...ELECTRIC_KEYS,
-        createInstrument: synthesizers.createTonewheelOrgan,
-        pitchRange: [50, 88],
-        amplifierProbability: 0.4,
-        maxDrive: 1.5,
-        pedalProbability: 0,
-        rotaryProbability: 0.85,
-        maxReleaseSeconds: 0.015,
-      },
-    ],
-    // Strings and choirs.
-    [
-      8,
-      {
-        composers: SECTION,
-        programs: [40, 41, 42, 44, 45, 48, ...listRange(48, 54)],
-        maxReleaseSeconds: 0.2,
-      },
-    ],
-    // Brass, reeds and pipes.
-    [
-      12,
-      {
-        composers: SECTION,
-        programs: [61, 61, 61, ...listRange(56, 75)],
-        pitchRange: [48, 82],
-      },
-    ],
-    [
-      12,
-      {
-        composers: SECTION,
-        sampleSets: [
-          'violin',
-          'cello',
-          'trumpet',
-          'trumpet',
-          'trombone',
-          'saxophone',
-          'saxophone',
-          'flute',
-          'organ',
-        ],
-        pitchRange: [48, 80],
-      },
-    ],
-    [
-      1,
-      {
-        composers: [parts.composeArpeggio],
-        sampleSets: ['harp'],
-        maxReleaseSeconds: 0.3,
-      },
-    ],
-    // Synth leads and pads, without the guitar-like "charang".
-    [
-      6,
-      {
-        composers: SYNTH,
-        programs: [...listRange(80, 83), ...listRange(85, 95)],
-        maxReleaseSeconds: 0.2,
-      },
-    ],
-    [
-      10,
-      {
-        composers: SYNTH,
-        createInstrument: synthesizers.createSubtractiveSynth,
-        pedalProbability: 0.15,
-        maxReleaseSeconds: 0.2,
-      },
-    ],
-    [3, {...ELECTRIC_KEYS, createInstrument: synthesizers.createFmSynth}],
-  ],
-  // What the first stage leaves behind of drums, bass and voice.
-  bleed: [
-    [
-      3,
-      {
-        composers: [parts.composeArpeggio],
-        programs: [DRUM_KIT],
-        pitchRange: [36, 40],
-        maxReleaseSeconds: 0.3,
-      },
-    ],
-    [
-      1,
-      {
-        composers: [parts.composeMelody],
-        programs: listRange(32, 39),
-        pitchRange: [28, 50],
-      },
-    ],
-    [
-      1,
-      {
-        composers: [parts.composeLead],
-        programs: [52, 53, 54],
-        pitchRange: [48, 74],
-      },
-    ],
-  ],
-};
 
 function drawInstrument(random, family, soundFonts) {
   if (family.programs) {
@@ -276,7 +56,7 @@ function applyProduction(random, family, dry) {
     ],
     [0.12, effects.applyChorus],
     [0.15, effects.applyEcho],
-    [0.75, effects.applyReverb],
+    [0.65, effects.applyReverb],
   ]);
 }
 
@@ -290,25 +70,24 @@ function applyProduction(random, family, dry) {
  *   own SoundFonts, so that it shares no instrument with training.
  * @param {string[]} options.soundFonts
  * @param {number} options.seconds
+ * @param {number} options.key
  * @returns {Promise<Float32Array[]>} Left and right.
  */
 export async function renderPerformance(
   random,
-  {label, split, soundFonts, seconds},
+  {label, split, soundFonts, seconds, key},
 ) {
-  const families = FAMILIES[label].filter(
-    ([, {programs}]) => split === 'training' || programs,
-  );
-  const family = {...DEFAULT_FAMILY, ...random.drawWeighted(families)};
-  const dry = await playNotes(random, {
-    instrument: drawInstrument(random, family, soundFonts),
-    notes: random.drawItem(family.composers)(
-      random,
-      seconds,
-      family.pitchRange,
-    ),
-    releaseSeconds: random.drawLogUniform(0.008, family.maxReleaseSeconds),
+  const candidates = Object.values(FAMILIES[label])
+    .filter(({programs}) => split === 'training' || programs)
+    .map(candidate => [candidate.weight, candidate]);
+  const family = {...DEFAULT_FAMILY, ...random.drawWeighted(candidates)};
+  const instrument = drawInstrument(random, family, soundFonts);
+  const composePart = random.drawWeighted(family.composers);
+  const notes = composePart(random, {
     seconds,
+    key,
+    pitchRange: family.pitchRange,
   });
+  const dry = await playNotes(random, {instrument, family, notes, seconds});
   return applyProduction(random, family, dry);
 }

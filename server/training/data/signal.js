@@ -1,3 +1,4 @@
+import {computeRms} from '../../src/analysis/statistics.js';
 import {getRealFft} from '../../src/audio/fft.js';
 
 /** Half the server's rate is enough for the 7.6 kHz that the network sees. */
@@ -14,14 +15,6 @@ export function createOscillator(rateHz, phase = 0) {
   return time => Math.sin(2 * Math.PI * rateHz * time + phase);
 }
 
-export function measureRms(samples) {
-  let energy = 0;
-  for (let index = 0; index < samples.length; index++) {
-    energy += samples[index] * samples[index];
-  }
-  return Math.sqrt(energy / samples.length);
-}
-
 /** Adds `gain * source` to `target`, and returns `target`. */
 export function addScaled(target, source, gain) {
   for (let index = 0; index < target.length; index++) {
@@ -30,8 +23,16 @@ export function addScaled(target, source, gain) {
   return target;
 }
 
+/** Adds a burst of noise to the start of `samples`, and returns `samples`. */
+export function addClick(samples, random, gain) {
+  random.drawNoise(countSamples(0.02)).forEach((value, index, {length}) => {
+    samples[index] += gain * value * (1 - index / length) ** 2;
+  });
+  return samples;
+}
+
 export function scaleToRms(samples, rms) {
-  const gain = rms / (measureRms(samples) + 1e-12);
+  const gain = rms / (computeRms(samples) + 1e-12);
   return addScaled(new Float32Array(samples.length), samples, gain);
 }
 

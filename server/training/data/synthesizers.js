@@ -1,5 +1,6 @@
 // Each function draws a patch and returns an Instrument (see sampler.js).
 import {
+  addClick,
   applyFilter,
   convertPitchToHz,
   countSamples,
@@ -29,13 +30,6 @@ function renderModes(modes, seconds) {
       current = next;
     }
   }
-  return samples;
-}
-
-function addClick(samples, random, gain) {
-  random.drawNoise(countSamples(0.01)).forEach((value, index, {length}) => {
-    samples[index] += gain * value * (1 - index / length) ** 2;
-  });
   return samples;
 }
 

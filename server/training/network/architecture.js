@@ -15,7 +15,7 @@ import {
   transpose,
 } from './operators.js';
 
-const BLOCK_COUNT = 3;
+const BLOCK_COUNT = 4;
 const STATE_WIDTH = 64;
 const HIDDEN_WIDTH = 128;
 const EMBEDDING_WIDTH = 192;

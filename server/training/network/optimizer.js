@@ -17,7 +17,7 @@ import {
 } from './operators.js';
 
 const MOMENTUM = 0.92;
-const WEIGHT_DECAY = 0.05;
+const WEIGHT_DECAY = 0.1;
 const NEWTON_SCHULZ_COEFFICIENTS = [3.4445, -4.775, 2.0315];
 const NEWTON_SCHULZ_ITERATION_COUNT = 4;
 
