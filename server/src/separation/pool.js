@@ -6,6 +6,12 @@ import Tinypool from 'tinypool';
 const TASK_TIMEOUT_MS = 10 * 60_000;
 
 /**
+ * Makes glibc return freed audio buffers to the system. By default each process
+ * keeps its largest heap, so a long job would use more memory than a short one.
+ */
+const ALLOCATOR_SETTINGS = {MALLOC_MMAP_THRESHOLD_: `${1024 * 1024}`};
+
+/**
  * Starts child processes that run the functions exported by `tasksUrl`. They
  * are processes, not threads, because inference is one blocking native call
  * that only a signal can interrupt.
@@ -20,6 +26,7 @@ export function createPool({
   const processes = new Tinypool({
     filename: tasksUrl.href,
     runtime: 'child_process',
+    env: {...ALLOCATOR_SETTINGS, ...process.env},
     minThreads: processCount,
     maxThreads: processCount,
   });

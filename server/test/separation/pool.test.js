@@ -69,3 +69,9 @@ test('keeps the message and code of an error thrown by a task', async context =>
     code: 'ENOSPC',
   });
 });
+
+test('passes the environment on to its processes', async context => {
+  const pool = startPool(context);
+
+  assert.equal(await pool.runTask('getSearchPath', {}), process.env.PATH);
+});

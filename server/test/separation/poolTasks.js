@@ -1,6 +1,8 @@
 /** Tasks for pool.test.js. */
 export const getPid = () => process.pid;
 
+export const getSearchPath = () => process.env.PATH;
+
 export function blockForever() {
   Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
 }
