@@ -77,10 +77,16 @@ test('a screen reader moves the playhead and the loop', async () => {
   expect(screen.getByText('Loop 0:00.1 – 0:01.2')).toBeVisible();
 });
 
+async function chooseTrackAction(trackName, actionName) {
+  await pressButton(`${trackName} options`);
+  await pressButton(actionName);
+  // Jest runs no layout, so the sheet's closing animation never ends by itself.
+  fireEvent(screen.getByLabelText('Close panel'), 'close');
+}
+
 test('renames a track', async () => {
   await openMixer();
-  await pressButton('Bass options');
-  await pressButton('Rename');
+  await chooseTrackAction('Bass', 'Rename');
   fireEvent.changeText(await screen.findByLabelText('Name'), ' Fretless ');
   await pressButton('Save');
   expect(
@@ -99,8 +105,7 @@ test('the file of a deleted take is removed when the Mixer closes', async () => 
   const {fileSystem} = phone.services;
   const path = toAbsolutePath(fileSystem, getTrackFilePath('song', TAKE.id));
   await openMixer({tracks: [STEMS[0], TAKE]});
-  await pressButton('Take 1 options');
-  await pressButton('Delete take');
+  await chooseTrackAction('Take 1', 'Delete take');
   expect(await fileSystem.exists(path)).toBe(true);
 
   await pressButton('Back');
