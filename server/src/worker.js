@@ -1,3 +1,4 @@
+import {constants, getPriority, setPriority} from 'node:os';
 import {readConfig} from './config.js';
 import {openContext} from './context.js';
 import {waitForShutdownSignal} from './lifecycle.js';
@@ -6,6 +7,10 @@ import {readSeparatorConfig} from './separation/config.js';
 import {createSeparator} from './separation/separator.js';
 import {startSweeper} from './sweeper.js';
 import {startConsumer} from './tasks/consumer.js';
+
+// Inference takes every core. Its processes inherit this priority, and so yield
+// to an API or a database on the same machine. A larger value is a lower one.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 const context = await openContext(readConfig(process.env));
 const separator = await createSeparator(readSeparatorConfig(process.env));
