@@ -3,6 +3,19 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {runFfmpeg} from '../services/node/ffmpeg';
 
+const SAMPLE_SONG_PATH = path.join(__dirname, '../sample/song.m4a');
+
+function encodeFile(name, inputOptions, outputOptions) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'takeapart-recording-'));
+  const filePath = path.join(directory, `recording${path.extname(name)}`);
+  try {
+    runFfmpeg(inputOptions, outputOptions, filePath);
+    return {name, base64: readFileSync(filePath, 'base64')};
+  } finally {
+    rmSync(directory, {recursive: true});
+  }
+}
+
 /**
  * Creates a file as a user would pick or share it: a mono tone, in the format
  * that the extension of `name` implies. A low sample rate keeps a long one cheap.
@@ -13,16 +26,17 @@ export function createRecording(
   name,
   {seconds = 2, sampleRate = 8000, outputOptions = []} = {},
 ) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'takeapart-recording-'));
-  const filePath = path.join(directory, `recording${path.extname(name)}`);
   const source = `sine=f=220:r=${sampleRate}:d=${seconds}`;
-  try {
-    runFfmpeg(['-f', 'lavfi', '-i', source], outputOptions, filePath);
-    return {name, base64: readFileSync(filePath, 'base64')};
-  } finally {
-    rmSync(directory, {recursive: true});
-  }
+  return encodeFile(name, ['-f', 'lavfi', '-i', source], outputOptions);
 }
+
+/** The sample song, looped to three minutes. */
+export const createThreeMinuteSong = name =>
+  encodeFile(
+    name,
+    ['-stream_loop', '-1', '-i', SAMPLE_SONG_PATH],
+    ['-t', '180', '-c', 'copy'],
+  );
 
 /** A recording of 31 minutes, which is over the threshold for an estimate. */
 export const createLongRecording = () =>
