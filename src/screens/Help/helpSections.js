@@ -16,7 +16,8 @@ export const HELP_SECTIONS = [
       },
       {
         question: 'What goes into the Guitar stem?',
-        answer: 'GUITAR',
+        answer:
+          'It works best when guitars are the only instruments besides vocals, bass and drums, and it usually stays nearly silent in piano, string and synth songs. It does not reliably tell a guitar from keyboards or horns that play with it, and some lead or softly picked parts stay in Other. If a part seems to be missing, solo both tracks.',
       },
       {
         question: 'How do I clean up a podcast or voice memo?',
