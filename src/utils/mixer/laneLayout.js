@@ -3,7 +3,7 @@ import {clamp} from '../clamp';
 
 // Widths in points, at the default text size.
 const ICON_WIDTH = 26;
-const CHARACTER_WIDTH = 8;
+const CHARACTER_WIDTH = 8.75;
 const NAME_PADDING = 4;
 const READOUT_WIDTH = 38;
 const BUTTONS_WIDTH = 3 * sizes.touchTarget;

@@ -21,14 +21,21 @@ export default function Chip({
   style,
   ...touchableProps
 }) {
-  const color = isSelected ? colors.textOnAccent : colors.text;
+  // A faded fill would be muddy, so a disabled chip keeps only its border.
+  const isFilled = isSelected && !touchableProps.disabled;
+  const color = isFilled ? colors.textOnAccent : colors.text;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isSelected}
       hitSlop={HIT_SLOP}
-      style={[styles.chip, style, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        style,
+        isSelected && styles.selected,
+        isFilled && styles.filled,
+      ]}
       {...touchableProps}>
       {icon && <Icon name={icon} size={17} color={iconColor ?? color} />}
       <AppText

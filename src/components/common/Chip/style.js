@@ -15,9 +15,7 @@ export default StyleSheet.create({
     borderColor: colors.translucentBorder,
     backgroundColor: colors.card,
   },
-  selected: {
-    backgroundColor: colors.accentSoft,
-    borderColor: colors.accentSoft,
-  },
+  selected: {borderColor: colors.accentSoft},
+  filled: {backgroundColor: colors.accentSoft},
   label: {flexShrink: 1},
 });
