@@ -26,7 +26,7 @@ const {result} = concurrently(
   [
     {name: 'api', command: 'node dev/api.js', cwd: 'server'},
     {name: 'worker', command: 'node dev/worker.js', cwd: 'server'},
-    {name: 'phone', command: 'npm start --silent'},
+    {name: 'phone', command: 'npm start --silent -- --no-interactive'},
     {name: 'preview', command: 'npm run preview --silent'},
   ],
   {killOthersOn: ['failure'], prefixColors: 'auto'},
