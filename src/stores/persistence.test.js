@@ -3,6 +3,7 @@ import {saveState} from '../../dev/testing/saveState';
 import {seedState} from '../../dev/testing/seedState';
 import {setUpTestPhone} from '../../dev/testing/testPhone';
 import {getProjectDirectory, toAbsolutePath} from '../audio/files';
+import stateVersion1 from './fixtures/stateVersion1.json';
 import {STORAGE_KEY} from './persistence';
 import {discardUnreadableState} from './recovery';
 import {
@@ -21,6 +22,28 @@ test('projects load on the next launch', async () => {
   const store = await phone.launchStore();
 
   expect(selectProjects(store.getState())).toMatchObject([{title: 'Demo'}]);
+});
+
+test('a state of version 1 loads whole', async () => {
+  // redux-persist stores each slice as its own JSON string.
+  const slices = Object.entries(stateVersion1).map(([name, slice]) => [
+    name,
+    JSON.stringify(slice),
+  ]);
+  await phone.services.storage.setItem(
+    'persist:takeapart',
+    JSON.stringify(Object.fromEntries(slices)),
+  );
+
+  const store = await phone.launchStore();
+
+  const {projects, recording, settings, tracks} = stateVersion1;
+  expect(store.getState()).toMatchObject({
+    projects,
+    recording,
+    settings,
+    tracks,
+  });
 });
 
 test('the install ID of the first launch is kept', async () => {
