@@ -32,7 +32,7 @@ export function applyResonances(samples, random) {
 }
 
 /** Soft-clips with x / sqrt(1 + x^2), averaged over each sample to limit aliasing. */
-export function applyDistortion(samples, random, drive) {
+function applyDistortion(samples, random, drive) {
   const bias = random.drawUniform(0, 0.5);
   const driven = scaleToRms(samples, drive);
   let previous = bias;

@@ -35,7 +35,7 @@ export function createSession({path, threadCount, executionProvider}) {
 }
 
 /** Returns the model's input tensors for one segment of interleaved stereo. */
-export function createFeeds(inputNames, samples) {
+function createFeeds(inputNames, samples) {
   const channels = deinterleave(samples);
   return {
     [inputNames.waveform]: new Tensor(concatenateSamples(channels), [
