@@ -39,9 +39,9 @@ function quantizeEstimate(remainder, estimate, scale) {
   const length = Math.min(estimate.length, remainder.length);
   const stem = new Int16Array(remainder.length);
   for (let index = 0; index < length; index++) {
-    const sample = clampToInt16(roundHalfUp(estimate[index] * scale));
-    stem[index] = sample;
-    remainder[index] -= sample;
+    stem[index] = clampToInt16(roundHalfUp(estimate[index] * scale));
+    // Reads the stored value, which is 0 for a NaN estimate.
+    remainder[index] -= stem[index];
   }
   return stem;
 }

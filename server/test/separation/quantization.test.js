@@ -51,3 +51,7 @@ test('gives every stem the length of the source', () => {
     Int16Array.of(0, 8192),
   ]);
 });
+
+test('a NaN estimate leaves its share in the residual', () => {
+  assert.deepEqual(quantizeSample(1000, [300, NaN]), [300, 0, 700]);
+});

@@ -1,9 +1,11 @@
 /** Which stages follow the model for each kind of job. */
 import assert from 'node:assert/strict';
+import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {computeRms} from '../../src/analysis/statistics.js';
-import {generateAudio} from '../support/audio.js';
+import {generateAudio, runFfmpeg} from '../support/audio.js';
 import {createTinySeparator, separateFile} from '../support/separation.js';
+import {createTemporaryPath} from '../support/temporaryDirectory.js';
 
 const separator = await createTinySeparator();
 after(separator.close);
@@ -28,6 +30,20 @@ test('only speech is denoised', async () => {
 
 test('speech has no tempo or key', () => {
   assert.equal(speechJob.analysis, null);
+});
+
+test('the guitar stage finds a guitar that follows digital silence', async () => {
+  const path = createTemporaryPath('guitar after silence.wav');
+  const guitarPath = join(
+    import.meta.dirname,
+    '../guitar/fixtures/distortedGuitar.opus',
+  );
+  await runFfmpeg(['-i', guitarPath, '-af', 'adelay=1s', '-t', '3', path]);
+
+  const {samples} = await separateFile(separator, path, {mode: 'full'});
+
+  const ratio = computeRms(samples.guitar) / computeRms(samples.other);
+  assert.ok(ratio > 1, `ratio=${ratio}`);
 });
 
 test('beats continue across ranges', async () => {

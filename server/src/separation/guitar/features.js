@@ -1,5 +1,10 @@
 import {computeLevels} from './partials.js';
-import {BIN_COUNT, VALUES_PER_BIN, VALUES_PER_FRAME} from './spectrogram.js';
+import {
+  BIN_COUNT,
+  EPSILON,
+  VALUES_PER_BIN,
+  VALUES_PER_FRAME,
+} from './spectrogram.js';
 
 export const FEATURE_COUNT = 105;
 
@@ -42,7 +47,6 @@ const BAND_COUNT = BAND_EDGES.length - 1;
 const BANDS_BY_BIN = Array.from({length: BIN_COUNT}, (_, bin) =>
   BAND_EDGES.findLastIndex(edge => edge <= bin),
 );
-const EPSILON = 1e-30;
 
 /** Maps the ratio of two levels to [-1, 1]: 0 when equal, -0.52 at -20 dB. */
 const compareLevels = (level, reference) =>

@@ -6,7 +6,7 @@ import {
   describeFrame,
 } from './networkInputs.js';
 import {interpolateMask, PARTIALS_PER_FRAME} from './partials.js';
-import {BIN_COUNT} from './spectrogram.js';
+import {BIN_COUNT, EPSILON} from './spectrogram.js';
 
 /** In frames. Keeps a held note from fluttering between the two stems. */
 const SMOOTHING_RADIUS = 3;
@@ -59,7 +59,7 @@ function smoothShares(frames, shares, frame) {
   }
   return Float32Array.from(
     frames[frame].bins,
-    bin => sums[bin] / (totalWeights[bin] + Number.MIN_VALUE),
+    bin => sums[bin] / (totalWeights[bin] + EPSILON),
   );
 }
 

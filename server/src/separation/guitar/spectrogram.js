@@ -9,6 +9,12 @@ export const VALUES_PER_BIN = 4;
 export const VALUES_PER_FRAME = BIN_COUNT * VALUES_PER_BIN;
 
 /**
+ * Keeps a denominator above zero in silence. Number.MIN_VALUE would not: it is
+ * denormal, and an inference process flushes denormals to zero.
+ */
+export const EPSILON = 1e-30;
+
+/**
  * @typedef {Float32Array} Spectrogram Stereo short-time Fourier transform of
  *   shape [frame, BIN_COUNT, VALUES_PER_BIN]. In this directory a frame is one
  *   step of the transform, not one sample of each channel.

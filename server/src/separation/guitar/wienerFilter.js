@@ -1,7 +1,12 @@
 // A mask scales both channels alike. A multichannel Wiener filter also cancels
 // an instrument that shares a frequency with the guitar but not its position.
 import {CONTEXT_FRAME_COUNT} from './networkInputs.js';
-import {BIN_COUNT, VALUES_PER_BIN, VALUES_PER_FRAME} from './spectrogram.js';
+import {
+  BIN_COUNT,
+  EPSILON,
+  VALUES_PER_BIN,
+  VALUES_PER_FRAME,
+} from './spectrogram.js';
 
 /** Added to each diagonal, which bounds the gain when two positions are close. */
 const REGULARIZATION = 0.02;
@@ -41,7 +46,7 @@ function averageCovariances(covariances, frame) {
     sum.right += covariance.right;
     sum.cross += covariance.cross;
   }
-  const power = sum.left + sum.right + Number.MIN_VALUE;
+  const power = sum.left + sum.right + EPSILON;
   return {
     left: sum.left / power + REGULARIZATION,
     right: sum.right / power + REGULARIZATION,
