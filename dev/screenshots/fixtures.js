@@ -5,7 +5,10 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 // Long enough for a sheet, a dialog or the drawer to finish opening.
 const TRANSITION_MS = 700;
 
-/** Runs in the page. A browser has no equivalent of the system's text size. */
+/**
+ * Runs in the page. A browser has no equivalent of the system's text size, and
+ * `fontScale` stays 1, so the Mixer does not widen its track names as on a phone.
+ */
 function emulateTextScale(textScale) {
   // react-native-web gives every Text this attribute.
   const selector = '[dir=auto]:not([aria-hidden], [data-scaled])';

@@ -65,9 +65,7 @@ export default function MicModelPicker({value, onChange, disabled}) {
             width={cardWidth - 2 * CARD_INSET}
             color={id === value ? colors.accent : colors.text}
           />
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {name}
-          </AppText>
+          <AppText variant="bodyStrong">{name}</AppText>
           <AppText variant="small" color={colors.textSecondary}>
             {description}
           </AppText>
